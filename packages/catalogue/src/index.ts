@@ -1,0 +1,15 @@
+export type { AtcvetNode, AtcvetTree } from './atcvet/tree.ts';
+export * from './fold.ts';
+export * from './record/amount.ts';
+export * from './record/id.ts';
+export type * from './record/model.ts';
+export * from './record/withdrawal.ts';
+export * from './search/types.ts';
+export type { Sha256 } from './snapshot/member.ts';
+export * from './snapshot/meta.ts';
+export * from './snapshot/place-list.ts';
+export * from './snapshot/reader.ts';
+export { parseTable, type Place } from './snapshot/table.ts';
+export * from './snapshot/update-plan.ts';
+export * from './species/groups.ts';
+export * from './species/model.ts';
