@@ -15,12 +15,15 @@ const stamp = createHash('sha256')
   .digest('hex');
 
 if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) {
-  const install = spawnSync(`npx --yes ${PNPM} install --frozen-lockfile --prod=false --config.confirmModulesPurge=false`, {
-    cwd: root,
-    shell: true,
-    // Standard output belongs to the command's results.
-    stdio: ['ignore', 2, 2],
-  });
+  const install = spawnSync(
+    `npx --yes ${PNPM} install --frozen-lockfile --prod=false --config.confirmModulesPurge=false`,
+    {
+      cwd: root,
+      shell: true,
+      // Standard output belongs to the command's results.
+      stdio: ['ignore', 2, 2],
+    },
+  );
   if (install.status !== 0) process.exit(install.status ?? 1);
   writeFileSync(stampFile, stamp);
 }

@@ -41,7 +41,14 @@ export const contraindication = (animal, text) => ({
   ...term(animal, text),
   excludedSpecies: SPECIES.find(({ name }) => name === text) ?? null,
 });
-export const period = (animal, tissue = null, amount = null, unit = null, route = 'VÍA INTRAMUSCULAR', form = null) => ({
+export const period = (
+  animal,
+  tissue = null,
+  amount = null,
+  unit = null,
+  route = 'VÍA INTRAMUSCULAR',
+  form = null,
+) => ({
   speciesCode: codeOf(animal),
   tissue,
   amount,

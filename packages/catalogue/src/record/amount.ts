@@ -7,4 +7,5 @@ export const amountValue = (amount: string): number | null =>
   PLAIN_NUMBER.test(amount) && !POINT_OR_THOUSANDS.test(amount) ? Number(amount.replace(',', '.')) : null;
 
 /** One of the agency's amounts with a decimal comma. Free text stays as given. */
-export const amountText = (amount: string): string => (amountValue(amount) === null ? amount : amount.replace('.', ','));
+export const amountText = (amount: string): string =>
+  amountValue(amount) === null ? amount : amount.replace('.', ',');

@@ -21,8 +21,13 @@ export const tableOf = (places: readonly Place[]): z.infer<typeof tableSchema> =
 });
 
 /** The places of all other members, from the bytes of the last one. */
-export async function parseTable(bytes: Uint8Array<ArrayBuffer>, meta: CatalogueMeta, sha256: Sha256): Promise<Place[]> {
-  if ((await sha256(bytes)) !== meta.table.sha256) throw new SnapshotError('damaged', 'The table does not match its hash');
+export async function parseTable(
+  bytes: Uint8Array<ArrayBuffer>,
+  meta: CatalogueMeta,
+  sha256: Sha256,
+): Promise<Place[]> {
+  if ((await sha256(bytes)) !== meta.table.sha256)
+    throw new SnapshotError('damaged', 'The table does not match its hash');
   const table = tableSchema.safeParse(parseJson(decodeMember('table', bytes), 'The table'));
   if (!table.success) throw new SnapshotError('damaged', 'The table is not valid', { cause: table.error });
 

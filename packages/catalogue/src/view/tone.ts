@@ -1,0 +1,2 @@
+/** What a colour means. `missing` is neither safe nor dangerous. */
+export type Tone = 'danger' | 'caution' | 'clear' | 'missing';

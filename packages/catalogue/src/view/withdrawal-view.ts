@@ -1,0 +1,88 @@
+import { canonical, fold } from '../fold.ts';
+import { amountValue } from '../record/amount.ts';
+import type { RecordContent } from '../record/model.ts';
+import { periodDays, withdrawalTable, type WithdrawalValue } from '../record/withdrawal.ts';
+import type { Species } from '../species/model.ts';
+import { withdrawalWords as words } from '../wording/withdrawal.ts';
+import type { Tone } from './tone.ts';
+
+export interface WithdrawalValueView {
+  state: WithdrawalValue['state'];
+  /** `60 horas (2,5 días)`. */
+  text: string;
+  /** `60 horas`. */
+  shortText: string;
+  /** Its route and form, where the medicine has several, and the agency's word for the tissue, where it says more. */
+  use: string | null;
+  /** Equal for periods that are equally long, such as 72 horas and 3 días. */
+  length: string;
+  route: string | null;
+  form: string | null;
+}
+
+export interface WithdrawalCellView {
+  label: string;
+  values: WithdrawalValueView[];
+}
+
+export interface WithdrawalRowView {
+  species: Species | null;
+  label: string;
+  /** The gravest meaning among its cells. `null` where nothing applies, as for dogs. */
+  tone: Tone | null;
+  cells: WithdrawalCellView[];
+}
+
+const several = (names: (string | null)[]) => new Set(names.flatMap((name) => (name ? fold(name) : []))).size > 1;
+
+function lengthOf(value: WithdrawalValue): string {
+  if (value.state !== 'stated') return value.state;
+  const days = periodDays(value);
+  return days === null ? canonical(`${amountValue(value.amount) ?? value.amount}|${value.unit}`) : `${days}d`;
+}
+
+function toneOf(values: WithdrawalValue[]): Tone | null {
+  const has = (state: WithdrawalValue['state']) => values.some((value) => value.state === state);
+  if (has('barred')) return 'danger';
+  if (values.some((value) => value.state === 'stated' && periodDays(value) !== 0)) return 'caution';
+  if (has('missing')) return 'missing';
+  return has('stated') ? 'clear' : null;
+}
+
+/** The withdrawal table in words. */
+export function withdrawalView(record: RecordContent): WithdrawalRowView[] {
+  const namesRoute = several([...record.routes, ...record.withdrawalPeriods.map(({ route }) => route)]);
+  const namesForm = several([...record.forms, ...record.withdrawalPeriods.map(({ form }) => form)]);
+
+  function valueView(value: WithdrawalValue, label: string): WithdrawalValueView {
+    const stated = value.state === 'stated';
+    const use = [
+      stated && value.tissue && fold(value.tissue) !== fold(label) && value.tissue,
+      namesRoute && (value.route ?? (stated && words.noRoute)),
+      namesForm && (value.form ?? (stated && words.noForm)),
+    ];
+    return {
+      state: value.state,
+      text: stated ? words.periodWithDays(value) : words[value.state],
+      shortText: stated ? words.period(value) : words[value.state],
+      use: use.filter(Boolean).join(', ').toLowerCase() || null,
+      length: lengthOf(value),
+      route: value.route,
+      form: value.form,
+    };
+  }
+
+  return withdrawalTable(record).map(({ species, cells }) => ({
+    species,
+    label: species?.name ?? words.noSpecies,
+    tone: toneOf(cells.flatMap(({ values }) => values)),
+    cells: cells.map(({ tissue, otherName, values }) => {
+      const label = otherName ?? words.tissue[tissue];
+      return { label, values: values.map((value) => valueView(value, label)) };
+    }),
+  }));
+}
+
+/** A cell's values on one line. */
+export const cellText = ({ values }: WithdrawalCellView, form: 'text' | 'shortText' = 'text'): string =>
+  values.map((value) => (value.use ? `${value[form]} — ${value.use}` : value[form])).join('; ');

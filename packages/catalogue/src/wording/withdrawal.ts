@@ -1,0 +1,41 @@
+import { fold } from '../fold.ts';
+import { amountText, amountValue } from '../record/amount.ts';
+import type { WithdrawalPeriod } from '../record/model.ts';
+import { periodDays } from '../record/withdrawal.ts';
+
+const UNITS = [
+  ['día', 'días'],
+  ['hora', 'horas'],
+  ['semana', 'semanas'],
+  ['mes', 'meses'],
+  ['ordeño', 'ordeños'],
+  ['grado-día', 'grados-día'],
+] as const;
+
+type Period = Pick<WithdrawalPeriod, 'unit'> & { amount: string };
+
+/** The agency's figure and unit: `60 horas`. */
+function period({ amount, unit }: Period): string {
+  if (unit === null) return /\d/.test(amount) ? `${amountText(amount)} (unidad no indicada)` : amount;
+  const known = UNITS.find((forms) => forms.some((form) => fold(form) === fold(unit)));
+  return `${amountText(amount)} ${known?.[amountValue(amount) === 1 ? 0 : 1] ?? unit}`;
+}
+
+/** The same, with days after it where they are exact: `60 horas (2,5 días)`. */
+function periodWithDays(value: Period): string {
+  const days = periodDays(value);
+  const adds = days !== null && days === Number(days.toFixed(2)) && !fold(value.unit ?? '').startsWith('dia');
+  return adds ? `${period(value)} (${period({ amount: String(days), unit: 'días' })})` : period(value);
+}
+
+export const withdrawalWords = {
+  period,
+  periodWithDays,
+  tissue: { meat: 'Carne', milk: 'Leche', eggs: 'Huevos', honey: 'Miel', other: 'Tejido no indicado' },
+  noSpecies: 'Especie no indicada',
+  noRoute: 'vía no indicada',
+  noForm: 'forma no indicada',
+  missing: 'No consta: consulte la ficha técnica',
+  notApplicable: 'No procede',
+  barred: 'No destinar a consumo humano',
+};
