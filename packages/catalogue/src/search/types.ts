@@ -63,6 +63,10 @@ export interface SearchIndex {
   search(query: string, mode?: SearchMode, filters?: SearchFilters): SearchResult;
   /** The other medicines with exactly the same substances, authorised and marketed ones first. */
   sameSubstances(row: number): number[];
+  /** The order among equally good matches: 0 is authorised and marketed, 1 authorised, 2 suspended, 3 revoked. */
+  standing(row: number): number;
+  /** Every code that some medicine has as its own. */
+  atcvetCodes(): string[];
 }
 
 export interface IndicationResult extends SearchResult {

@@ -1,0 +1,90 @@
+import { fold, squeeze } from '../../fold.ts';
+import { soundOf } from '../language/spelling.ts';
+import { unitOf } from '../language/strengths.ts';
+import { isWord } from '../language/tokens.ts';
+import { countOnes } from '../store/bits.ts';
+import { lazy } from '../store/lazy.ts';
+import { editDistance, letterMask } from './edit-distance.ts';
+import { isOptional } from './query.ts';
+import { parseSpelling, type Spelling, type Vocabulary } from './vocabulary.ts';
+
+const MAX_SUGGESTIONS = 3;
+const MIN_LENGTH = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
+const MAX_WRONG_WORDS = 3;
+/** Corrections tried for one wrong word, and for each of several. */
+const CANDIDATES = [8, 3];
+const LETTER_RUN = /[a-zA-Z\u00c0-\u024f\u0300-\u036f\u00ad\u200b-\u200f\u2060]+/g;
+
+interface Correction extends Spelling {
+  distance: number;
+}
+
+/** Whole queries with the wrong words put right. Each one finds something; `countRows` says how much. */
+export function suggester(vocabulary: Vocabulary, countRows: (tokens: readonly string[]) => number) {
+  const masks = lazy(() => vocabulary.spellings().map(letterMask));
+
+  function nearWords(typed: string): Correction[] {
+    const limit = typed.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+    const sound = soundOf(typed);
+    const [mask, soundMask] = [letterMask(typed), letterMask(sound)];
+    const lines = vocabulary.spellings();
+    const near: Correction[] = [];
+    masks().forEach((letters, i) => {
+      if (countOnes(soundMask & ~letters) > limit && countOnes(mask & ~letters) > limit) return;
+      const spelling = parseSpelling(lines[i] as string);
+      if (spelling.word === typed || spelling.word.length < typed.length - limit - 1) return;
+      const written = editDistance(typed, spelling.word, limit);
+      const heard = editDistance(sound, spelling.sound, 1);
+      const distance = Math.min(
+        written.whole <= limit ? written.whole : Infinity,
+        heard.whole <= 1 ? heard.whole + 0.5 : Infinity,
+        // A slip in a word that is still being typed.
+        written.start <= 1 && typed.length > MIN_LENGTH ? 2.5 : Infinity,
+        // "estreptomicina" for dihidroestreptomicina: another drug, so it is offered and never searched.
+        typed.length >= MIN_LENGTH_FOR_TWO_EDITS && spelling.word.endsWith(typed) ? 1.75 : Infinity,
+      );
+      if (distance < Infinity) near.push({ ...spelling, distance });
+    });
+    return near;
+  }
+
+  function correctionsOf(typed: string, foundRows: boolean, count: number): Correction[] {
+    const variants = vocabulary.variantsOf(typed).map((spelling) => ({ ...spelling, distance: 0 }));
+    // Rows found by a variant are already on screen: the offer only shows how the agency spells the word.
+    const near = variants.length > 0 || (foundRows && !vocabulary.has(typed.slice(0, -1))) ? [] : nearWords(typed);
+    return [...variants, ...near]
+      .filter(({ word }) => vocabulary.has(word))
+      .sort((a, b) => a.distance - b.distance || (a.word < b.word ? -1 : 1))
+      .slice(0, count);
+  }
+
+  return (query: string, tokens: readonly string[], foundRows: boolean): string[] => {
+    const words = tokens.filter((token) => token.length >= MIN_LENGTH && isWord(token));
+    const unknown = words.filter((word) => !vocabulary.hasPrefix(word) && !isOptional(word) && !unitOf(word));
+    if (unknown.length > MAX_WRONG_WORDS || (foundRows && unknown.length === 0)) return [];
+
+    type Fix = Map<string, Correction>;
+    const fixesWith = (fixes: Fix[], typed: string): Fix[] => {
+      const corrections = correctionsOf(typed, foundRows, CANDIDATES[Number(unknown.length > 1)] as number);
+      return fixes.flatMap((fix) => corrections.map((correction) => new Map(fix).set(typed, correction)));
+    };
+    // A slip can also make another real word, and then any one word may be the wrong one.
+    const fixes =
+      unknown.length > 0
+        ? unknown.reduce(fixesWith, [new Map()])
+        : words.slice(0, MAX_WRONG_WORDS).flatMap((word) => fixesWith([new Map()], word));
+
+    const offers = fixes
+      .map((fix) => ({
+        fix,
+        distance: [...fix.values()].reduce((sum, { distance }) => sum + distance, 0),
+        rows: countRows(tokens.map((token) => fix.get(token)?.word ?? token)),
+      }))
+      .filter(({ rows }) => rows > 0)
+      .sort((a, b) => a.distance - b.distance || b.rows - a.rows);
+    const clean = squeeze(query);
+    const texts = offers.map(({ fix }) => clean.replace(LETTER_RUN, (run) => fix.get(fold(run))?.accented ?? run));
+    return [...new Set(texts)].filter((text) => text !== clean).slice(0, MAX_SUGGESTIONS);
+  };
+}

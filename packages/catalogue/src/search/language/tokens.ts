@@ -1,0 +1,33 @@
+import { fold } from '../../fold.ts';
+
+const PLAIN_TEXT = /^[ -~]*$/;
+const GREEK: Record<string, string> = { α: 'alfa ', β: 'beta ', γ: 'gamma ', μ: 'mc' };
+// The number is part of the vitamin's name only where it is one that exists, and not the start of a strength.
+const VITAMIN =
+  /\bvit(?:amin[ae]?s?)?[ .-]+(?:(b ?-?(?:12|[1-9])|[dk] ?-?[1-3])(?![.,]?\d| ?(?:mg|g|ui|%))|([a-ehk])(?![a-z]))/g;
+const TOKEN = /vit:[a-z]\d*|\d+(?:[.,]\d+)*|[a-z]+|%/g;
+
+/** The words and numbers of a text. "Vitamina B 12" is the one token `vit:b12`, since each part means little alone. */
+export function tokensOf(text: string): string[] {
+  const plain = PLAIN_TEXT.test(text) ? text.toLowerCase() : fold(text).replace(/[αβγμ]/g, (char) => GREEK[char] ?? '');
+  if (!plain.includes('vit')) return plain.match(TOKEN) ?? [];
+  const marked = plain
+    .replace(/\s+/g, ' ')
+    .replace(VITAMIN, (_, long?: string, letter?: string) => ` vit:${(long ?? letter ?? '').replace(/[ -]/g, '')} `);
+  return marked.match(TOKEN) ?? [];
+}
+
+export const isNumber = (token: string): boolean => token >= '0' && token < ':';
+export const isVitamin = (token: string): boolean => token.startsWith('vit:');
+export const isWord = (token: string): boolean => token >= 'a' && !isVitamin(token);
+
+/** Words that only link others. */
+export const FILLERS = new Set(
+  'a al and con de del e el en for la las los o of para por que u un una with y'.split(' '),
+);
+
+/** Salts and hydrates that do not make another drug, and that the agency names for one product but not the next. */
+export const PLAIN_SALTS = new Set(
+  `besilato clorhidrato dihidrato embonato hcl hemihidrato hiclato hidrocloruro hydrochloride maleato monohidrato
+  pamoato tartrato trihidrato`.split(/\s+/),
+);

@@ -1,0 +1,1 @@
+export const CLINICAL_TERMS = 'mastitis, mamitis';

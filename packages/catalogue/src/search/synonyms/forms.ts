@@ -1,0 +1,1 @@
+export const FORMS = 'pipeta, spot on, unción dorsal puntual';

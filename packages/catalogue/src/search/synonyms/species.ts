@@ -1,0 +1,2 @@
+export const SPECIES_NAMES = 'porcino, cerdos';
+export const SPECIES_MEMBERS = 'bovino > terneros';
