@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { MAX_SNAPSHOT_BYTES, metaSchema, snapshotFileName, type CatalogueMeta } from '@vdr/catalogue';
+import { writeSnapshot, type SnapshotContent } from '@vdr/catalogue/publishing';
+import writeFileAtomic from 'write-file-atomic';
+
+import { PublisherError } from '../errors.ts';
+import { sha256 } from '../hash.ts';
+import { overLimit } from '../limits.ts';
+import { catalogueFolder, metaPath, snapshotPath } from '../published.ts';
+import { LEGAL_PAGES } from './legal-pages.ts';
+
+const KEPT_VERSIONS = 7;
+const SNAPSHOT_NAME = /^[0-9a-f]{16}\.json\.gz$/;
+const DRAFT_NAME = /^\.draft-\d+$/;
+const WRITE_BYTES = 1024 ** 2;
+
+export interface Publication {
+  out: string;
+  previous: CatalogueMeta | undefined;
+  checkedAt: number;
+  fictitious: boolean;
+  /** Aborted if the build no longer holds its lock. */
+  lock: AbortSignal;
+}
+
+async function writeDraft(path: string, content: SnapshotContent) {
+  const file = await open(path, 'w');
+  const hash = createHash('sha256');
+  let pending: Uint8Array[] = [];
+  let [size, written] = [0, 0];
+  const flush = async () => {
+    await file.appendFile(Buffer.concat(pending));
+    [pending, written] = [[], size];
+  };
+  const write = async (member: Uint8Array) => {
+    size += member.length;
+    if (size > MAX_SNAPSHOT_BYTES)
+      throw new PublisherError(`The snapshot is too large: ${overLimit(MAX_SNAPSHOT_BYTES)}.`);
+    hash.update(member);
+    pending.push(member);
+    if (size - written > WRITE_BYTES) await flush();
+  };
+  try {
+    const layout = await writeSnapshot(content, write, sha256);
+    await flush();
+    await file.sync();
+    return { ...layout, sha256: hash.digest('hex') };
+  } finally {
+    await file.close();
+  }
+}
+
+/** Older versions stay for a while, so that a download under way can finish. */
+export async function removeOldVersions(out: string, current: CatalogueMeta): Promise<void> {
+  const folder = catalogueFolder(out);
+  const names = await readdir(folder);
+  const older = names.filter((name) => SNAPSHOT_NAME.test(name) && name !== snapshotFileName(current));
+  const dated = await Promise.all(older.map(async (name) => ({ name, at: (await stat(join(folder, name))).mtimeMs })));
+  const expired = dated.sort((a, b) => b.at - a.at).slice(KEPT_VERSIONS - 1);
+  for (const name of [...expired.map((each) => each.name), ...names.filter((each) => DRAFT_NAME.test(each))])
+    await rm(join(folder, name));
+}
+
+/** Writes the snapshot, and then `meta.json`. Until that last step, phones see the previous catalogue whole. */
+export async function publish(
+  content: SnapshotContent,
+  { out, previous, checkedAt, fictitious, lock }: Publication,
+): Promise<CatalogueMeta> {
+  const folder = catalogueFolder(out);
+  const draft = join(folder, `.draft-${process.pid}`);
+  await mkdir(folder, { recursive: true });
+  try {
+    const layout = await writeDraft(draft, content);
+    const unchanged = previous?.sha256 === layout.sha256;
+    const meta = metaSchema.parse({
+      ...layout,
+      builtAt: unchanged ? previous.builtAt : new Date().toISOString(),
+      checkedAt: new Date(checkedAt).toISOString(),
+      fictitious,
+    });
+    lock.throwIfAborted();
+    if (!unchanged) await rename(draft, snapshotPath(out, meta));
+    for (const [name, html] of Object.entries(LEGAL_PAGES)) await writeFileAtomic(join(folder, name), html);
+    await writeFileAtomic(metaPath(out), `${JSON.stringify(meta, null, 2)}\n`);
+    return meta;
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
