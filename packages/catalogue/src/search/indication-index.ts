@@ -3,7 +3,7 @@ import { FIELD } from './engine/fields.ts';
 import { textSearch } from './engine/text-search.ts';
 import { openVocabulary } from './engine/vocabulary.ts';
 import { placesOfChoice } from './facets.ts';
-import { allBits } from './store/bits.ts';
+import { allBits, hasRow } from './store/bits.ts';
 import { openKeyTable } from './store/key-table.ts';
 import { unpackNumbers, unpackRows } from './store/packing.ts';
 import type { StoredIndications } from './stored-index.ts';
@@ -14,7 +14,7 @@ export function openIndicationIndex(text: string, index: SearchIndex): Indicatio
   const stored = parseJson(text, 'The indication index') as StoredIndications;
   const size = stored.uses.length;
   const vocabulary = openVocabulary(stored.vocabulary, size)(Object.values(FIELD));
-  const search = textSearch(vocabulary, [{ cost: 0, bits: allBits(size) }]);
+  const { search } = textSearch(vocabulary, [{ cost: 0, bits: allBits(size) }]);
   const bySpecies = openKeyTable(stored.bySpecies, size);
   const medicines: number[][] = [];
   const medicinesOf = (use: number) => (medicines[use] ??= unpackRows(stored.medicines[use] ?? ''));
@@ -41,7 +41,7 @@ export function openIndicationIndex(text: string, index: SearchIndex): Indicatio
       const rows = groups.flatMap((uses) => {
         const added: number[] = [];
         for (const use of uses) {
-          const passes = !allowed || (allowed[use >> 5] as number) & (1 << use);
+          const passes = !allowed || hasRow(allowed, use);
           for (const row of medicinesOf(use)) {
             if (!passes) filteredOut.add(row);
             else if (!usesByRow.get(row)?.push(use)) {

@@ -7,8 +7,9 @@ import { textSearch } from './engine/text-search.ts';
 import { openVocabulary } from './engine/vocabulary.ts';
 import { atcvetCodeOfFacet, FACET, filterReader } from './facets.ts';
 import { nationalCodeOf, registrationKey } from './identifiers.ts';
+import { tokensOf } from './language/tokens.ts';
 import { rowReader, substanceSetOf } from './row-reader.ts';
-import { isEmpty, noBits, type Bits } from './store/bits.ts';
+import { hasRow, isEmpty, noBits, type Bits } from './store/bits.ts';
 import { openKeyTable, type StoredTable } from './store/key-table.ts';
 import { lazy } from './store/lazy.ts';
 import { addPackedRows } from './store/packing.ts';
@@ -25,6 +26,8 @@ const resultOf = (ranking: Ranking, suggestions: string[] = []): SearchResult =>
   suggestions,
   hiddenByFilters: ranking.hidden,
 });
+const foundAny = (result: SearchResult) => result.rows.length + result.hiddenByFilters > 0;
+const DIGIT = /[0-9\uff10-\uff19]/;
 const NOTHING: Ranking = { groups: [], hidden: 0 };
 
 /** Parses the index and no more: each table is unpacked when a search first needs it. */
@@ -51,6 +54,11 @@ export function openSearchIndex(text: string): SearchIndex {
     name: lazy(() => textSearch(vocabularyOf(NAME_FIELDS), standings())),
     substance: lazy(() => textSearch(vocabularyOf(SUBSTANCE_FIELDS), standings())),
   };
+  function byWordsIn(mode: keyof typeof byWords, query: string, allowed?: Bits): SearchResult {
+    const ranking = byWords[mode]().search(query, allowed);
+    return resultOf(ranking, ranking.suggestions);
+  }
+
   const rankBits = (bits: Bits, allowed?: Bits) => rank([[{ cost: 0, bits }]], standings(), allowed);
 
   /** "1553" is not "1553 ESP", but it is what its user means. */
@@ -73,17 +81,23 @@ export function openSearchIndex(text: string): SearchIndex {
     return { ...resultOf(rankBits(nationalCodes().withAny([nationalCode]), allowed)), nationalCode };
   }
 
+  /** "100000" may be a strength as well as a code, so the medicines that have the number follow the code's own. */
+  function withSameNumber(coded: SearchResult, query: string, allowed?: Bits): SearchResult {
+    const tokens = tokensOf(query);
+    if (tokens.length > 1) return coded;
+    const all = new Set([...byCode(query).rows, ...rankedRows(byWords.all().finished(tokens))]);
+    const shown = [...all].filter((each) => !allowed || hasRow(allowed, each));
+    return { ...coded, rows: shown, hiddenByFilters: all.size - shown.length };
+  }
+
   function byAnything(query: string, allowed?: Bits): SearchResult {
-    const found = (result: SearchResult) => result.rows.length + result.hiddenByFilters > 0;
-    // An identifier's digits come after a short label at most, which spares most queries these look-ups.
-    const mayIdentify = /^[^0-9]{0,20}[0-9]/.test(query.trim().normalize('NFKD'));
-    const registered = mayIdentify ? byRegistration(query, allowed) : undefined;
-    if (registered && found(registered)) return registered;
-    const coded = mayIdentify ? byCode(query, allowed) : undefined;
-    if (coded && found(coded)) return coded;
-    const ranking = byWords.all()(query, allowed);
-    const worded = resultOf(ranking, ranking.suggestions);
-    if (found(worded)) return worded;
+    const hasDigit = DIGIT.test(query);
+    const registered = hasDigit ? byRegistration(query, allowed) : undefined;
+    if (registered && foundAny(registered)) return registered;
+    const coded = hasDigit ? byCode(query, allowed) : undefined;
+    if (coded && foundAny(coded)) return withSameNumber(coded, query, allowed);
+    const worded = byWordsIn('all', query, allowed);
+    if (foundAny(worded)) return worded;
     return coded?.nationalCode ? coded : registered?.suggestions.length ? registered : worded;
   }
 
@@ -117,12 +131,11 @@ export function openSearchIndex(text: string): SearchIndex {
       if (mode === 'all') return byAnything(query, allowed);
       if (mode === 'code') return byCode(query, allowed);
       if (mode === 'registration') return byRegistration(query, allowed);
-      const ranking = byWords[mode]()(query, allowed);
-      return resultOf(ranking, ranking.suggestions);
+      return byWordsIn(mode, query, allowed);
     },
     sameSubstances: (of) =>
       rankedRows(rankBits(substanceSets().withAny([String(substanceSetOf(rows, of))]))).filter((each) => each !== of),
-    standing: (of) => standings().findIndex(({ bits }) => (bits[of >> 5] as number) & (1 << of)),
+    standing: (of) => standings().findIndex(({ bits }) => hasRow(bits, of)),
     atcvetCodes: () => keysWithPrefix(facets().keys, FACET.atcvet('')).map(atcvetCodeOfFacet),
   };
 }

@@ -5,7 +5,7 @@ import { FIELD, wordKey } from '../engine/fields.ts';
 import type { StoredVocabulary } from '../engine/vocabulary.ts';
 import { FILLERS, PLAIN_SALTS, tokensOf } from '../language/tokens.ts';
 import { FORMS } from '../synonyms/forms.ts';
-import { SPECIES_MEMBERS, SPECIES_NAMES } from '../synonyms/species.ts';
+import { SPECIES_NAMES } from '../synonyms/species.ts';
 import { ANTIGENS, SALTS, SUBSTANCES, VITAMINS } from '../synonyms/substances.ts';
 import { speciesPhrases } from './species-phrases.ts';
 import { percentagesOf } from './text-keys.ts';
@@ -25,7 +25,7 @@ function kindsOf({ kind, atcvetCodes, antibiotic, composition }: MedicineRecord)
 /** The vocabulary of the medicines. Synonyms are filed under the rows that they find, so they match by prefix too. */
 export function buildMedicineVocabulary(records: readonly MedicineRecord[]): StoredVocabulary {
   const { keys, build } = vocabularyBuilder();
-  const nameSynonyms = thesaurus(FORMS, SPECIES_NAMES, SPECIES_MEMBERS, SUBSTANCES, SALTS, VITAMINS);
+  const nameSynonyms = thesaurus(FORMS, SPECIES_NAMES, SUBSTANCES, SALTS, VITAMINS);
   const substanceSynonyms = thesaurus(SUBSTANCES, SALTS, VITAMINS, ANTIGENS);
   const formSynonyms = thesaurus(FORMS);
   const phrasesOf = speciesPhrases();

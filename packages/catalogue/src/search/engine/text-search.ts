@@ -5,23 +5,26 @@ import { queryReader } from './query.ts';
 import { suggester } from './suggestions.ts';
 import type { Vocabulary } from './vocabulary.ts';
 
-export type TextSearch = (query: string, allowed?: Bits) => Ranking & { suggestions: string[] };
+export interface TextSearch {
+  search(query: string, allowed?: Bits): Ranking & { suggestions: string[] };
+  /** The rows that have the tokens as they stand, with no allowance for a last one that is still being typed. */
+  finished(tokens: readonly string[], allowed?: Bits): Ranking;
+}
 
 /** Ranked search by words, shared by medicines and indications. */
 export function textSearch(vocabulary: Vocabulary, ties: Match): TextSearch {
   const read = queryReader(vocabulary);
+  const finished: TextSearch['finished'] = (tokens, allowed) => rank(read(tokens, false), ties, allowed);
+  const suggest = suggester(vocabulary, (tokens) => rankedRows(finished(tokens)).length);
 
-  function rankTokens(tokens: readonly string[], allowed?: Bits): Ranking {
-    const ranking = rank(read(tokens, false), ties, allowed);
-    return isBlank(ranking) ? rank(read(tokens, true), ties, allowed) : ranking;
-  }
-
-  const suggest = suggester(vocabulary, (tokens) => rankedRows(rank(read(tokens, false), ties)).length);
-
-  return (query, allowed) => {
-    const tokens = tokensOf(query);
-    if (tokens.length === 0) return { groups: [], hidden: 0, suggestions: [] };
-    const ranking = rankTokens(tokens, allowed);
-    return { groups: ranking.groups, hidden: ranking.hidden, suggestions: suggest(query, tokens, !isBlank(ranking)) };
+  return {
+    finished,
+    search(query, allowed) {
+      const tokens = tokensOf(query);
+      if (tokens.length === 0) return { groups: [], hidden: 0, suggestions: [] };
+      let ranking = finished(tokens, allowed);
+      if (isBlank(ranking)) ranking = rank(read(tokens, true), ties, allowed);
+      return { groups: ranking.groups, hidden: ranking.hidden, suggestions: suggest(query, tokens, !isBlank(ranking)) };
+    },
   };
 }

@@ -29,9 +29,12 @@ export function soundsOfStart(start: string): string[] {
 }
 
 const MIN_STEM = 3;
+/** A vaccine is not the feminine of "vacuno". */
+const VACCINE = soundOf('vacuna');
 
 /** A sound without its gender, its plural or its English ending: enrofloxacino, -ina and -ine share one. */
 export function stemOf(sound: string): string {
-  const stem = sound.replace(/(?:[aeo]s?|um|s)$/, '');
+  if (sound === VACCINE || sound === `${VACCINE}s`) return VACCINE;
+  const stem = sound.replace(/(?:[aeo]s?|um?|s)$/, '');
   return stem.length >= MIN_STEM ? stem : sound;
 }

@@ -23,7 +23,7 @@ export const isWord = (token: string): boolean => token >= 'a' && !isVitamin(tok
 
 /** Words that only link others. */
 export const FILLERS = new Set(
-  'a al and con de del e el en for la las los o of para por que u un una with y'.split(' '),
+  'a al and con contra de del e el en for frente la las los o of para por que u un una with y'.split(' '),
 );
 
 /** Salts and hydrates that do not make another drug, and that the agency names for one product but not the next. */
