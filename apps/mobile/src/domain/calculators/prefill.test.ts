@@ -62,7 +62,10 @@ describe.skipIf(!existsSync(data))('the real names (skipped without the shared d
     const read = (file) => JSON.parse(readFileSync(new URL(file, data), 'utf8'));
     const medicines = [
       ...read('web-export-dogs-cats.json').map((row) => [row.nombre, row.principios_activos.length]),
-      ...read('nomenclator-excerpt.json').products.map((row) => [row.name, row.activeSubstances.length]),
+      ...read('nomenclator-excerpt.json').products.map((row) => [
+        row.name.split(' # ')[0],
+        row.activeSubstances.length,
+      ]),
     ];
     const mgPer = { mg: 1, g: 1000, mcg: 0.001, microgramos: 0.001 };
     let filled = 0;
