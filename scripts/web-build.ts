@@ -12,7 +12,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join, relative } from 'node:path';
+import { delimiter, dirname, join, relative } from 'node:path';
 
 import { WEB_FOLDER } from '../apps/publisher/src/start/web-folder.ts';
 
@@ -36,31 +36,30 @@ export function sourcesHash(root: string): string {
 }
 
 async function exportWeb(folder: string): Promise<void> {
-  const resolve = createRequire(join(APP, 'package.json')).resolve;
   // Metro caches files with their build settings inlined. A cache apart keeps simulated billing out of other builds.
   const cache = join(ROOT, 'node_modules/.cache/web-build');
   mkdirSync(cache, { recursive: true });
-  const expo = spawn(
-    process.execPath,
-    [resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', relative(APP, folder)],
-    {
-      cwd: APP,
-      stdio: ['ignore', 2, 2],
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        TMPDIR: cache,
-        TEMP: cache,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_DOTENV: '1',
-        EXPO_PUBLIC_BILLING: 'simulated',
-        EXPO_PUBLIC_CATALOGUE_URL: undefined,
-      },
+  // Through pnpm's launcher, whose NODE_PATH is how Babel finds NativeWind's plugins.
+  const expo = spawn(`expo export --platform web --output-dir ${relative(APP, folder)}`, {
+    cwd: APP,
+    shell: true,
+    stdio: ['ignore', 2, 2],
+    env: {
+      ...process.env,
+      PATH: [dirname(process.execPath), join(APP, 'node_modules/.bin'), process.env.PATH].join(delimiter),
+      NODE_ENV: 'production',
+      TMPDIR: cache,
+      TEMP: cache,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_PUBLIC_BILLING: 'simulated',
+      EXPO_PUBLIC_CATALOGUE_URL: undefined,
     },
-  );
+  });
   const [code] = await once(expo, 'exit');
   if (code !== 0) throw new Error("The web build failed. Expo's output is above.");
+  const { resolve } = createRequire(join(APP, 'package.json'));
   copyFileSync(resolve('pdfjs-dist/legacy/build/pdf.worker.min.mjs'), join(folder, 'pdf.worker.min.mjs'));
 }
 
