@@ -1,8 +1,12 @@
-import { soundOf, stemOf } from '../language/spelling.ts';
+import { MIN_SOUND, soundOf, stemOf } from '../language/spelling.ts';
 import { FILLERS, isWord, tokensOf } from '../language/tokens.ts';
 import { keysOf } from './text-keys.ts';
 
-const stemsOf = (keys: string[]) => keys.map((key) => (isWord(key) ? stemOf(soundOf(key)) : key));
+const stemsOf = (keys: string[]) =>
+  keys.map((key) => {
+    const sound = isWord(key) ? soundOf(key) : '';
+    return sound.length >= MIN_SOUND ? stemOf(sound) : `"${key}`;
+  });
 const phrasesOf = (list: string) => list.split(',').map((phrase) => phrase.trim());
 
 /**

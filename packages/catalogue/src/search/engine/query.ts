@@ -5,10 +5,9 @@ import { ABSENT } from './fields.ts';
 import { both, costlier, either, type Match } from './match.ts';
 import type { Reach, Vocabulary } from './vocabulary.ts';
 
-const WHOLE: Reach = { prefixes: 'none', variants: false };
-const PREFIX: Reach = { prefixes: 'all', variants: false };
+const WHOLE: Reach = { prefixes: 'none', variants: 'none' };
+const PREFIX: Reach = { prefixes: 'all', variants: 'none' };
 const MIN_HIDDEN_PREFIX = 3;
-const MIN_VARIANT = 4;
 const MIN_GLUED_WORD = 3;
 const OPTIONAL_WORDS = [...FILLERS, ...PLAIN_SALTS];
 
@@ -47,7 +46,7 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
     if (!isWord(token)) return find(token, WHOLE);
     const match = find(token, {
       prefixes: unfinished || token.length >= MIN_HIDDEN_PREFIX ? 'all' : 'shown',
-      variants: unfinished || token.length >= MIN_VARIANT,
+      variants: unfinished ? 'all' : 'long',
       isStart: role === 'alone' && (token.length < MIN_HIDDEN_PREFIX || FILLERS.has(token)),
     });
     if (role === 'optional') return [...match, ...absent];

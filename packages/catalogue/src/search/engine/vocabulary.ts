@@ -1,4 +1,4 @@
-import { soundOf, soundsOfStart, stemOf } from '../language/spelling.ts';
+import { MIN_SOUND, soundOf, soundsOfStart, stemOf } from '../language/spelling.ts';
 import { noBits, type Bits } from '../store/bits.ts';
 import { openKeyTable, type StoredTable } from '../store/key-table.ts';
 import { lazy } from '../store/lazy.ts';
@@ -28,7 +28,8 @@ export function parseSpelling(line: string): Spelling {
 export interface Reach {
   /** Longer words that start with it: nowhere, in the fields that a card shows, or in all. */
   prefixes: 'none' | 'shown' | 'all';
-  variants: boolean;
+  /** Other spellings: of no word, of one long enough to be told by its sound, or of any. */
+  variants: 'none' | 'long' | 'all';
   /** The very word is worth no more than a prefix: "d" is the start of a word, and not the D of "Arnica D4". */
   isStart?: boolean;
 }
@@ -48,8 +49,8 @@ export function openVocabulary(stored: StoredVocabulary, size: number): (fields:
   const table = lazy(() => openKeyTable(stored.words, size));
   const spellings = lazy(() => splitList(stored.sounds));
 
-  function variantsOf(word: string): Spelling[] {
-    const stem = stemOf(soundOf(word));
+  function variantsOf(word: string, sound = soundOf(word)): Spelling[] {
+    const stem = stemOf(sound);
     const longest = stem.length + 2;
     return keysWithPrefix(spellings(), stem)
       .filter((line) => line.indexOf(' ') <= longest)
@@ -85,9 +86,10 @@ export function openVocabulary(stored: StoredVocabulary, size: number): (fields:
       const longer = prefixEnd(keys, `${word} `);
       add(lowerBound(keys, word), longer, isStart ? 'prefix' : 'whole');
       if (prefixes !== 'none') add(longer, prefixEnd(keys, word), 'prefix', prefixes === 'shown');
-      if (variants) {
-        for (const each of variantsOf(word)) addWord(each.word, 'variant');
-        for (const start of soundsOfStart(word)) {
+      const sound = variants === 'all' || (variants === 'long' && word.length >= MIN_SOUND) ? soundOf(word) : '';
+      if (sound.length >= (variants === 'all' ? 1 : MIN_SOUND)) {
+        for (const each of variantsOf(word, sound)) addWord(each.word, 'variant');
+        for (const start of soundsOfStart(word, sound)) {
           for (const line of keysWithPrefix(spellings(), start)) {
             if (!line.startsWith(word, line.indexOf(' ') + 1)) addWord(parseSpelling(line).word, 'variantPrefix');
           }

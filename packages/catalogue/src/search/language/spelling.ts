@@ -16,9 +16,8 @@ export const soundOf = (word: string): string =>
 /** For a last letter whose sound depends on what follows: a next letter that changes it. */
 const DECIDING_LETTER: Record<string, string> = { c: 'i', g: 'i', u: 'i', m: 'b', s: 't' };
 
-/** Every sound that a word may start with, given its first letters. */
-export function soundsOfStart(start: string): string[] {
-  const sound = soundOf(start);
+/** Every sound that a word may start with, given its first letters and their sound as they stand. */
+export function soundsOfStart(start: string, sound: string): string[] {
   const last = start[start.length - 1] ?? '';
   const next = DECIDING_LETTER[last];
   let other = sound;
@@ -27,6 +26,9 @@ export function soundsOfStart(start: string): string[] {
   else if (/[ol]e$/.test(start)) other = `${sound.slice(0, -1)}s`;
   return (other === sound ? [sound] : [sound, other]).filter((each) => each !== '');
 }
+
+/** Shorter sounds are shared by words that have nothing in common: ACTH and "act". */
+export const MIN_SOUND = 4;
 
 const MIN_STEM = 3;
 /** A vaccine is not the feminine of "vacuno". */

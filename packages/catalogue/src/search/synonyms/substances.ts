@@ -3,9 +3,11 @@
 // that the rules in language/spelling.ts already merge need no line.
 
 export const SUBSTANCES = `
-acepromazina, acetilpromazina, acp
-acetilcisteína, n-acetilcisteína, nac
-ácido acetilsalicílico, acetilsalicilato, aspirina, aas
+acepromazina, acetilpromazina
+acepromazina > acp
+acetilcisteína > n-acetilcisteína, nac
+ácido acetilsalicílico, acetilsalicilato, aspirina
+ácido acetilsalicílico, acetilsalicilato > aas
 ácido clavulánico, clavulanato
 ácido fusídico, fusidato
 ácido tolfenámico, tolfenamato
@@ -46,7 +48,8 @@ norepinefrina, noradrenalina
 estradiol > oestradiol
 estriol > oestriol
 etamsilato, ciclonamina
-fenilpropanolamina, norefedrina, ppa
+fenilpropanolamina, norefedrina
+fenilpropanolamina > ppa
 fenobarbital, fenobarbitona, fenemal
 pentobarbital, pentobarbitona
 tiopental, tiopentona, pentotal
@@ -55,11 +58,11 @@ furosemida, frusemida
 torasemida, torsemida
 glucosa, dextrosa
 glicerol, glicerina
-gonadorelina, gnrh, lhrh
+gonadorelina > gnrh, lhrh
 gonadotropina coriónica ~equina > hcg, gonadotrofina coriónica
 gonadotropina sérica, gonadotropina coriónica equina > pmsg, ecg, gonadotrofina sérica
-folitropina, hormona foliculoestimulante, fsh
-lutropina, hormona luteinizante, lh
+folitropina, hormona foliculoestimulante > fsh, folitropina
+lutropina, hormona luteinizante > lh, lutropina
 guaifenesina, éter gliceril guayacólico
 hidrocortisona, cortisol
 hidroclorotiazida > hctz
@@ -71,7 +74,8 @@ sevoflurano, sevofluorano
 ketamina > cetamina
 ketoconazol > cetoconazol
 ketoprofeno > cetoprofeno
-levotiroxina, tiroxina, l-tiroxina, t4
+levotiroxina, tiroxina, l-tiroxina
+levotiroxina > t4
 lidocaína, lignocaína, xilocaína
 medroxiprogesterona > mpa
 meglumina antimonato, meglumina antimoniato > antimoniato de meglumina, antimonio, antimonial
@@ -87,7 +91,8 @@ salbutamol, albuterol
 sulfadimidina, sulfametazina
 suxametonio, succinilcolina
 tetracaína, ametocaína
-tetracosactida, cosintropina, tetracosactrina, acth
+tetracosactida, cosintropina, tetracosactrina
+tetracosactida > acth
 tiamazol, metimazol
 tilvalosina, acetilisovaleriltilosina
 triclorfón, metrifonato
