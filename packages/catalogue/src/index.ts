@@ -28,3 +28,4 @@ export * from './wording/dates.ts';
 export * from './wording/grammar.ts';
 export * from './wording/record.ts';
 export * from './wording/withdrawal.ts';
+export * from './search/document-search.ts';

@@ -1,0 +1,1 @@
+export { AtcvetScreen as default } from '@/ui/atcvet/atcvet-screen';

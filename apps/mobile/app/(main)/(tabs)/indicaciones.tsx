@@ -1,0 +1,1 @@
+export { IndicationsScreen as default } from '@/ui/search/indications-screen';

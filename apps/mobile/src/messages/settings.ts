@@ -1,0 +1,18 @@
+export const settingsMessages = {
+  theme: 'Tema',
+  themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+  textSize: 'El tamaño del texto sigue al de tu sistema.',
+  catalogue: 'Catálogo',
+  version: 'Versión',
+  contents: 'Contenido',
+  dataDate: 'Datos del',
+  lastCheck: 'Última comprobación',
+  noCatalogue: 'Aún no se ha descargado.',
+  updateNow: 'Actualizar ahora',
+  upToDate: 'El catálogo está al día.',
+  alerts: 'Avisos',
+  alertsToggle: 'Avisar de cambios en favoritos',
+  alertsBlocked: 'Las notificaciones no están permitidas en este dispositivo. Verás los cambios en Mis datos.',
+  allowInSystem: 'Permite las notificaciones en los ajustes del sistema.',
+  legal: 'Aviso legal',
+};

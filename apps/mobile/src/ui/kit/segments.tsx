@@ -1,0 +1,51 @@
+import { countText } from '@vdr/catalogue';
+import { Pressable, ScrollView } from 'react-native';
+
+import { haptics } from './haptics';
+import { Text } from './text';
+
+interface Props<Key extends string> {
+  label: string;
+  segments: readonly { key: Key; label: string; count?: number }[];
+  selected: Key;
+  onSelect: (key: Key) => void;
+}
+
+export function Segments<Key extends string>({ label, segments, selected, onSelect }: Props<Key>) {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0 border-b border-divider"
+      contentContainerClassName="px-2"
+    >
+      {segments.map((segment) => {
+        const active = segment.key === selected;
+        return (
+          <Pressable
+            key={segment.key}
+            role="tab"
+            aria-selected={active}
+            onPress={() => {
+              haptics.choice();
+              onSelect(segment.key);
+            }}
+            className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 border-b-2 px-2 active:opacity-60 ${active ? 'border-brand' : 'border-transparent'}`}
+          >
+            <Text variant="smallStrong" colour={active ? 'brand' : 'muted'}>
+              {segment.label}
+            </Text>
+            {segment.count ? (
+              <Text variant="figureSmall" colour="muted">
+                {countText(segment.count)}
+              </Text>
+            ) : null}
+          </Pressable>
+        );
+      })}
+    </ScrollView>
+  );
+}

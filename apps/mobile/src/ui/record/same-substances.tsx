@@ -1,0 +1,38 @@
+import type { SpeciesChoice } from '@vdr/catalogue';
+import { useMemo, useState } from 'react';
+
+import { useCatalogue } from '@/data/catalogue/state';
+import { recordMessages as messages } from '@/messages/record';
+
+import { Button } from '../kit/button';
+import { Labelled } from '../kit/card';
+import { MedicineCard } from '../search/medicine-card';
+import { go } from '../shell/routes';
+
+const AT_FIRST = 3;
+const STEP = 20;
+
+export function SameSubstances({ medicineId, species }: { medicineId: string; species: SpeciesChoice | null }) {
+  const { index } = useCatalogue();
+  const [limit, setLimit] = useState(AT_FIRST);
+  const rows = useMemo(() => {
+    const row = index.rowOf(medicineId);
+    return row === undefined ? [] : index.sameSubstances(row);
+  }, [index, medicineId]);
+
+  if (rows.length === 0) return null;
+  return (
+    <Labelled label={messages.sameSubstances}>
+      {rows.slice(0, limit).map((row) => (
+        <MedicineCard key={row} medicine={index.row(row)} onOpen={(id) => go.record(id, { species })} />
+      ))}
+      {rows.length > limit && (
+        <Button
+          kind="link"
+          label={messages.showMore(Math.min(STEP, rows.length - limit))}
+          onPress={() => setLimit(limit + STEP)}
+        />
+      )}
+    </Labelled>
+  );
+}

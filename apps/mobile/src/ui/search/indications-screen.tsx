@@ -1,0 +1,77 @@
+import { joined, recordWords, type IndicationIndex, type SearchIndex, type SpeciesChoice } from '@vdr/catalogue';
+import { memo, useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import { useIndications } from '@/data/catalogue/queries';
+import { rememberSearch } from '@/data/history';
+import { useIndicationSearch } from '@/data/search-state';
+import { tabNames } from '@/messages/common';
+import { indicationMessages as messages } from '@/messages/search';
+
+import { SearchField } from '../kit/field';
+import { Stethoscope } from '../kit/icons';
+import { StateView } from '../kit/states';
+import { saving } from '../kit/toast';
+import { Unread } from '../shell/problems';
+import { go } from '../shell/routes';
+import { Screen } from '../shell/screen';
+import { MedicineList } from './medicine-list';
+import { SearchOutcome } from './search-outcome';
+import { SpeciesRow } from './species-row';
+
+const setQuery = (query: string) => useIndicationSearch.setState({ query });
+const chooseSpecies = (species?: SpeciesChoice) => useIndicationSearch.setState({ species });
+const remember = () => saving(rememberSearch(useIndicationSearch.getState().query, 'indication'));
+
+interface Props {
+  index: SearchIndex;
+  indications: IndicationIndex;
+  query: string;
+  species?: SpeciesChoice;
+}
+
+const Results = memo(function Results({ index, indications, query, species }: Props) {
+  const result = indications.search(query, species);
+  const matchOf = (row: number) =>
+    result
+      .matched(row)
+      .map((match) => joined([match.species?.name ?? recordWords.everySpecies, match.term], ': '))
+      .join('\n');
+  const open = (id: string) => {
+    remember();
+    go.record(id, { species });
+  };
+  const header = (
+    <>
+      <SpeciesRow table={index.species} chosen={species} onChoose={chooseSpecies} />
+      {query.trim() === '' ? (
+        <StateView icon={Stethoscope} title={messages.promptTitle} reason={messages.promptReason} />
+      ) : (
+        <SearchOutcome result={result} onSuggestion={setQuery} onClearFilters={species && (() => chooseSpecies())} />
+      )}
+    </>
+  );
+  return (
+    <MedicineList index={index} rows={result.rows} onOpen={open} header={header} matchOf={matchOf} topKey={query} />
+  );
+});
+
+export function IndicationsScreen() {
+  const read = useIndications();
+  const search = useIndicationSearch();
+  const deferred = useDeferredValue(search);
+  return (
+    <Screen title={tabNames.indications} kind="tab">
+      <View className="px-4 pb-1 pt-3">
+        <SearchField
+          label={messages.field}
+          placeholder={messages.placeholder}
+          value={search.query}
+          onChangeText={setQuery}
+          onSubmitEditing={remember}
+        />
+      </View>
+      {read.data ? <Results {...read.data} {...deferred} /> : <Unread query={read} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { joined, recordWords, sentenceCase, type MedicineRow } from '@vdr/catalogue';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { compareMessages } from '@/messages/record';
+import { searchMessages } from '@/messages/search';
+
+import { addToComparison } from '../compare/add-to-comparison';
+import { Card } from '../kit/card';
+import { Icon } from '../kit/icon';
+import { Text } from '../kit/text';
+import { TouchArea } from '../kit/touch-area';
+import { speciesIcon } from './species-icon';
+
+const ACTIONS = [{ name: 'longpress', label: compareMessages.title }];
+
+interface Props {
+  medicine: MedicineRow;
+  onOpen: (id: string) => void;
+  /** Why it is among the results, where its name does not say. */
+  match?: string;
+}
+
+/** The name is never cut: what tells two products apart, such as the weight band, comes last in it. */
+export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match }: Props) {
+  const { id, name, registrationNumber, holder, forms, substances, species, status, marketed } = medicine;
+  const withdrawn = status !== 'authorised';
+  const compare = () => addToComparison(id);
+  const origin = joined([...forms.map(sentenceCase), holder]);
+  return (
+    <TouchArea
+      onPress={() => onOpen(id)}
+      onLongPress={compare}
+      accessibilityHint={searchMessages.longPressHint}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={compare}
+    >
+      <Card tone={withdrawn ? 'danger' : null} className="gap-1 px-3.5 py-2.5">
+        <Text variant="strong">{name}</Text>
+        {withdrawn && <Text variant="label">{recordWords.status[status]}</Text>}
+        {match ? <Text colour="brand">{match}</Text> : null}
+        {substances.length > 0 && <Text variant="small">{substances.join(' + ')}</Text>}
+        {origin ? (
+          <Text variant="small" colour="muted">
+            {origin}
+          </Text>
+        ) : null}
+        {species.length > 0 && (
+          <View className="flex-row flex-wrap items-center gap-x-1">
+            {[...new Set(species.map(speciesIcon))].map((icon, i) => (
+              <Icon key={i} icon={icon} colour="brand" size={17} />
+            ))}
+            <Text variant="small" colour="muted">
+              {species.map((each) => each.name).join(', ')}
+            </Text>
+          </View>
+        )}
+        <Text variant="figureSmall" colour="muted">
+          {joined([registrationNumber, !marketed && !withdrawn && recordWords.marketed(false)])}
+        </Text>
+      </Card>
+    </TouchArea>
+  );
+});

@@ -1,0 +1,128 @@
+import { SEARCH_MODES, type SpeciesChoice } from '@vdr/catalogue';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useCatalogue } from '@/data/catalogue/state';
+import { rememberSearch } from '@/data/history';
+import { changeFilters, clearFilters, useSearch } from '@/data/search-state';
+import { tabNames } from '@/messages/common';
+import { filterMessages, searchMessages as messages } from '@/messages/search';
+
+import { IconButton } from '../kit/button';
+import { Chip, Wrap } from '../kit/chip';
+import { SearchField } from '../kit/field';
+import { SlidersHorizontal, X } from '../kit/icons';
+import { Segments } from '../kit/segments';
+import { saving } from '../kit/toast';
+import { go } from '../shell/routes';
+import { Screen } from '../shell/screen';
+import { activeFilters } from './active-filters';
+import { FilterSheet } from './filter-sheet';
+import { MedicineList } from './medicine-list';
+import { SearchOutcome } from './search-outcome';
+import { SpeciesRow } from './species-row';
+
+const MODES = SEARCH_MODES.map((key) => ({ key, label: messages.modes[key] }));
+const setQuery = (query: string) => useSearch.setState({ query });
+const chooseSpecies = (species: SpeciesChoice | undefined) => changeFilters({ species });
+
+function remember() {
+  const { query, mode } = useSearch.getState();
+  saving(rememberSearch(query, mode));
+}
+
+/** The field is outside the list and never remounts, so typing never loses the keyboard. */
+function SearchBar({ onFilters }: { onFilters: () => void }) {
+  const { query, mode } = useSearch();
+  return (
+    <View className="flex-row items-center gap-1 pl-4 pr-2 pt-3">
+      <View className="min-w-0 flex-1">
+        <SearchField
+          label={messages.field}
+          placeholder={messages.placeholders[mode]}
+          inputMode={mode === 'code' ? 'numeric' : 'search'}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={remember}
+        />
+      </View>
+      <IconButton label={filterMessages.title} icon={SlidersHorizontal} colour="brand" onPress={onFilters} />
+    </View>
+  );
+}
+
+export function SearchScreen() {
+  const { index } = useCatalogue();
+  // The letter appears at once; the cards follow as fast as the phone can draw them.
+  const search = useDeferredValue(useSearch());
+  const result = useMemo(() => index.search(search.query, search.mode, search.filters), [index, search]);
+  const [sheetOpen, setSheetOpen] = useState(false);
+
+  const list = useMemo(() => {
+    const { query, mode, filters } = search;
+    const browsing = query.trim() === '';
+    const active = activeFilters(filters);
+    const open = (id: string) => {
+      remember();
+      go.record(id, { species: filters.species, nationalCode: result.nationalCode });
+    };
+    const header = (
+      <>
+        <Segments
+          label={messages.modesLabel}
+          segments={MODES}
+          selected={mode}
+          onSelect={(key) => useSearch.setState({ mode: key })}
+        />
+        <View className="pt-1">
+          <SpeciesRow table={index.species} chosen={filters.species} onChoose={chooseSpecies} />
+        </View>
+        <Wrap className="gap-x-2 px-4">
+          {active.map(({ key, label }) => (
+            <Chip
+              key={key}
+              icon={X}
+              label={label}
+              accessibleLabel={filterMessages.remove(label)}
+              onPress={() => changeFilters({ [key]: undefined })}
+            />
+          ))}
+        </Wrap>
+        <SearchOutcome
+          result={result}
+          browsing={browsing}
+          onSuggestion={setQuery}
+          onClearFilters={active.length > 0 ? clearFilters : undefined}
+          narrowMode={
+            mode === 'all'
+              ? undefined
+              : { name: messages.modes[mode], onWiden: () => useSearch.setState({ mode: 'all' }) }
+          }
+        />
+      </>
+    );
+    return (
+      <MedicineList
+        index={index}
+        rows={result.rows}
+        onOpen={open}
+        header={header}
+        lettered={browsing}
+        topKey={search}
+      />
+    );
+  }, [index, search, result]);
+
+  return (
+    <Screen title={tabNames.search} kind="tab">
+      <SearchBar
+        onFilters={() => {
+          Keyboard.dismiss();
+          setSheetOpen(true);
+        }}
+      />
+      {list}
+      {sheetOpen && <FilterSheet index={index} count={result.rows.length} onClosed={() => setSheetOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { DocType, SearchIndex, SpeciesChoice } from '@vdr/catalogue';
+import { categoryChoice, groupChoice, officialGroups } from '@vdr/catalogue';
+import { router, type Href } from 'expo-router';
+
+import type { myDataMessages } from '@/messages/my-data';
+
+export type MyDataSegment = keyof typeof myDataMessages.segments;
+export type RecordParams = { id: string; cn?: string; especie?: string; categoria?: string };
+export type DocumentParams = { id: string; tipo?: string; pagina?: string };
+
+const DOCUMENT_NAMES: Record<DocType, string> = { spc: 'ficha-tecnica', leaflet: 'prospecto' };
+
+export const docTypeFrom = ({ tipo }: DocumentParams): DocType => (tipo === DOCUMENT_NAMES.leaflet ? 'leaflet' : 'spc');
+
+export const pageFrom = ({ pagina = '' }: DocumentParams): number =>
+  /^[1-9]\d{0,4}$/.test(pagina) ? Number(pagina) : 1;
+
+export function speciesFrom({ especie, categoria }: RecordParams, { species }: SearchIndex): SpeciesChoice | null {
+  const category = species.find(({ code }) => code === categoria);
+  if (category) return categoryChoice(category);
+  return especie && officialGroups(species).includes(especie) ? groupChoice(especie) : null;
+}
+
+/** Closes whatever is stacked over the tabs, and shows one of them. */
+export function showTab(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
+export const go = {
+  back: () => (router.canGoBack() ? router.back() : router.replace('/')),
+  search: () => showTab('/'),
+  indications: () => showTab('/indicaciones'),
+  myData: (segment: MyDataSegment) => showTab({ pathname: '/mis-datos', params: { ver: segment } }),
+  settings: () => router.navigate('/ajustes'),
+  paywall: () => router.navigate('/suscripcion'),
+  comparison: () => router.navigate('/comparar'),
+  atcvetGroup: (code: string) => router.push({ pathname: '/grupo/[codigo]', params: { codigo: code } }),
+
+  record(id: string, { species, nationalCode }: { species?: SpeciesChoice | null; nationalCode?: string } = {}) {
+    const params: RecordParams = {
+      id,
+      ...(nationalCode && { cn: nationalCode }),
+      ...(species && (species.kind === 'group' ? { especie: species.name } : { categoria: species.species.code })),
+    };
+    router.push({ pathname: '/ficha/[id]', params });
+  },
+
+  document(id: string, docType: DocType, page: number | null = null) {
+    const params: DocumentParams = { id, tipo: DOCUMENT_NAMES[docType], ...(page && { pagina: String(page) }) };
+    router.push({ pathname: '/documento/[id]', params });
+  },
+
+  calculator: (id: string, medicineId?: string) =>
+    router.push({ pathname: '/calculadora/[id]', params: { id, ...(medicineId && { medicamento: medicineId }) } }),
+};
