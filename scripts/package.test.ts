@@ -10,7 +10,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import publisher from '../apps/publisher/package.json' with { type: 'json' };
 import manifest from '../package.json' with { type: 'json' };
 import { writePackage } from './package.ts';
-import { needsPackage } from './prepare.js';
+import { needsPackage, wouldDangle } from './prepare.js';
 
 const ROOT = join(import.meta.dirname, '..');
 
@@ -26,6 +26,14 @@ test.each([
   ['pnpm install', { npm_command: 'install', npm_execpath: '/bin/pnpm.cjs', INIT_CWD: join(ROOT, 'apps') }, false],
 ])('prepare on %s', (_, env, builds) => {
   expect(needsPackage({ npm_execpath: '/bin/npm-cli.js', INIT_CWD: ROOT, ...env })).toBe(builds);
+});
+
+test('only a global install from git without --install-links is refused', () => {
+  const fromGit = { _PACOTE_NO_PREPARE_: 'git+file:///checkout' };
+  expect(wouldDangle({ ...fromGit, npm_config_global: 'true' })).toBe(true);
+  expect(wouldDangle({ ...fromGit, npm_config_global: 'true', npm_config_install_links: 'true' })).toBe(false);
+  expect(wouldDangle(fromGit)).toBe(false);
+  expect(wouldDangle({ npm_config_global: 'true' })).toBe(false);
 });
 
 test('the bundle, with only its declared dependencies, serves the demonstration and reads its PDFs', async () => {

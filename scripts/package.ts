@@ -28,6 +28,8 @@ export async function writePackage(dist: string, webFolder: string): Promise<voi
     banner: {
       js: "#!/usr/bin/env node\nconst require = (await import('node:module')).createRequire(import.meta.url);",
     },
+    // write-file-atomic seeds its temporary names with it.
+    define: { __filename: 'import.meta.url' },
     logLevel: 'warning',
   });
   cpSync(webFolder, web, { recursive: true });

@@ -14,7 +14,18 @@ export function needsPackage({ npm_command, npm_execpath = '', npm_config_global
   return resolve(INIT_CWD) !== root || npm_command === 'link' || npm_config_global === 'true';
 }
 
+/**
+ * On a global install from git, npm 10 and 11 link the command to their temporary clone, delete it and report success.
+ * @param {NodeJS.ProcessEnv} env
+ */
+export const wouldDangle = ({ _PACOTE_NO_PREPARE_: inClone, npm_config_global, npm_config_install_links }) =>
+  inClone !== undefined && npm_config_global === 'true' && npm_config_install_links !== 'true';
+
 if (process.argv[1] === fileURLToPath(import.meta.url) && needsPackage(process.env)) {
+  if (wouldDangle(process.env)) {
+    console.error('Add --install-links: without it, npm leaves a global install from git broken.');
+    process.exit(1);
+  }
   // These settings belong to the install that asked for the package, and would misdirect the workspace's own.
   const foreign = /^npm_(command|execpath|config_(global|location|prefix|local_prefix|omit|dry_run|json))$/i;
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !foreign.test(name)));
