@@ -7,6 +7,7 @@ import { addSearchCommand } from './commands/search.ts';
 import { addServeCommand } from './commands/serve.ts';
 import { addShowCommand } from './commands/show.ts';
 import { PublisherError } from './errors.ts';
+import { addStartCommand } from './start/command.ts';
 
 const program = new Command('vet-drug-reference')
   .description('Publishes and inspects the catalogue of the veterinary medicines authorised in Spain.')
@@ -17,6 +18,7 @@ addServeCommand(program);
 addSearchCommand(program);
 addShowCommand(program);
 addDiffCommand(program);
+addStartCommand(program);
 
 try {
   await program.parseAsync();

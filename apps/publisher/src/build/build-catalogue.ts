@@ -12,6 +12,7 @@ import { cacheFolder, originOf } from './folders.ts';
 import { isMassLoss, readListing, refuseMassLoss } from './listing.ts';
 import { withLock } from './lock.ts';
 import { readMedicines, type Wanted } from './medicines.ts';
+import { recordParker } from './parked-records.ts';
 import { openPrevious } from './previous.ts';
 import { publish, removeOldVersions } from './publish.ts';
 import { createReport, type Log } from './report.ts';
@@ -52,6 +53,7 @@ async function runNight(options: BuildOptions, cache: string, lock: AbortSignal)
   const now = Date.now();
   const report = createReport(options.log ?? (() => undefined));
   const [details, texts] = [openShelf(join(cache, 'details')), openShelf(join(cache, 'documents'))];
+  const parked = openShelf(join(cache, 'records'));
   const { published, medicineCount } = await openPrevious(out, report);
   const client = createClient({ source, rate, retryDelayMs });
   const pool = createPdfPool();
@@ -76,7 +78,8 @@ async function runNight(options: BuildOptions, cache: string, lock: AbortSignal)
     const library = createLibrary(texts, client, pool, now);
     const docText = docTextMembers(texts, library, published?.catalogue);
     const pageOrigin = (fictitious && source) || AGENCY_ORIGIN;
-    const records = await readMedicines(wanted, {
+    const { records, asPublished } = await readMedicines(wanted, {
+      park: recordParker(parked),
       client,
       report,
       tables,
@@ -93,7 +96,14 @@ async function runNight(options: BuildOptions, cache: string, lock: AbortSignal)
     details.clear();
 
     const content = { records, species: tables.species.all, atcvet: atcvetLabels(tables.atcvet, records), docText };
-    const meta = await publish(content, { out, previous: published?.meta, checkedAt, fictitious, lock });
+    const meta = await publish(content, {
+      out,
+      previous: published?.meta,
+      sameMedicines: asPublished && !library.hasNewText(),
+      checkedAt,
+      fictitious,
+      lock,
+    });
     await removeOldVersions(out, meta);
     texts.prune();
     return { meta, changed: meta.version !== published?.meta.version, problems: report.finish() };
@@ -101,6 +111,7 @@ async function runNight(options: BuildOptions, cache: string, lock: AbortSignal)
     client.close();
     await pool.close();
     published?.close();
+    parked.clear();
     details.clear();
   }
 }

@@ -1,5 +1,4 @@
-import { madridDate, medicineId, type MedicineRecord, type RecordContent } from '@vdr/catalogue';
-import { contentHash } from '@vdr/catalogue/publishing';
+import { medicineId, type MedicineRecord, type RecordContent } from '@vdr/catalogue';
 import pMap from 'p-map';
 
 import type { AgencyClient } from '../agency/client.ts';
@@ -9,12 +8,12 @@ import type { DocTextMember } from '../documents/doc-text.ts';
 import { withEditions } from '../documents/editions.ts';
 import type { Library } from '../documents/library.ts';
 import { PublisherError, reasonOf } from '../errors.ts';
-import { sha256 } from '../hash.ts';
 import { linkOf } from '../mapping/links.ts';
 import { mapRecord } from '../mapping/record.ts';
 import { statusOf } from '../mapping/registration.ts';
 import { unknownWords } from '../mapping/unknown-words.ts';
 import type { Published } from '../published.ts';
+import { recordDater } from './dating.ts';
 import type { Report } from './report.ts';
 import type { Shelf } from './shelf.ts';
 import type { Tables } from './tables.ts';
@@ -31,6 +30,7 @@ export interface Night {
   details: Shelf;
   library: Library;
   docText: DocTextMember;
+  park: (record: MedicineRecord) => MedicineRecord;
   published: Published | undefined;
   documents: boolean;
   pageOrigin: string;
@@ -91,11 +91,17 @@ async function keptRecord(last: RecordContent, row: ListRow | undefined, night: 
   };
 }
 
-export async function readMedicines(wanted: Wanted[], night: Night): Promise<MedicineRecord[]> {
+export interface Medicines {
+  records: MedicineRecord[];
+  /** Whether they are, to the byte, the published records. */
+  asPublished: boolean;
+}
+
+export async function readMedicines(wanted: Wanted[], night: Night): Promise<Medicines> {
   const { report } = night;
-  const today = madridDate(night.now);
+  const dated = recordDater(night.now);
   const tolerated = Math.min(wanted.length - 1, Math.max(TOLERATED_FAILURES, wanted.length / 10));
-  let [done, failed] = [0, 0];
+  let [done, failed, unchanged] = [0, 0, 0];
 
   const contentOf = async ({ registration, row }: Wanted, last: MedicineRecord | null) => {
     let detail: Detail | null;
@@ -121,15 +127,16 @@ export async function readMedicines(wanted: Wanted[], night: Night): Promise<Med
     const content = await contentOf(medicine, last);
     report.progress('Medicines', ++done, wanted.length);
     if (!content) return [];
-    const hash = contentHash(content, sha256);
-    // New text is encoded now, while the other cores are busy with PDFs.
-    if (JSON.stringify(content.editions) !== JSON.stringify(last?.editions)) await night.docText(content);
-    return [{ ...content, contentHash: hash, updatedAt: last?.contentHash === hash ? last.updatedAt : today }];
+    // New text is encoded now, while the other cores are busy with PDFs. Old text is marked as still in use.
+    await night.docText(content);
+    const record = dated(content, last);
+    if (record === last) unchanged++;
+    return [night.park(record)];
   };
 
   // Work under way is waited for, so that none of it writes to the cache once the build has ended.
   const stop: { error?: unknown } = {};
-  const records = await pMap(
+  const results = await pMap(
     wanted,
     (medicine) =>
       'error' in stop
@@ -141,5 +148,6 @@ export async function readMedicines(wanted: Wanted[], night: Night): Promise<Med
     { concurrency: CONCURRENCY },
   );
   if ('error' in stop) throw stop.error;
-  return records.flat();
+  const records = results.flat();
+  return { records, asPublished: unchanged === records.length && unchanged === night.published?.meta.medicineCount };
 }

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import { MAX_SNAPSHOT_BYTES, metaSchema, snapshotFileName, type CatalogueMeta } from '@vdr/catalogue';
 import { writeSnapshot, type SnapshotContent } from '@vdr/catalogue/publishing';
@@ -20,6 +22,8 @@ const WRITE_BYTES = 1024 ** 2;
 export interface Publication {
   out: string;
   previous: CatalogueMeta | undefined;
+  /** Whether every record and its documents' text are those of `previous`. */
+  sameMedicines: boolean;
   checkedAt: number;
   fictitious: boolean;
   /** Aborted if the build no longer holds its lock. */
@@ -53,6 +57,24 @@ async function writeDraft(path: string, content: SnapshotContent) {
   }
 }
 
+/**
+ * Whether the writer starts the file as the published one starts, up to the first medicine's text. That covers the tables
+ * and indexes, and the compressor. With the same medicines too, the rest need not be compressed to know it is the same.
+ */
+async function startsAlike(path: string, content: SnapshotContent): Promise<boolean> {
+  const members: Uint8Array[] = [];
+  const enough = new Error('The opening members are written');
+  await writeSnapshot(
+    { ...content, docText: () => Promise.reject(enough) },
+    (member) => members.push(member),
+    sha256,
+  ).catch((error: unknown) => {
+    if (error !== enough) throw error;
+  });
+  const opening = Buffer.concat(members);
+  return opening.equals(await buffer(createReadStream(path, { end: opening.length - 1 })));
+}
+
 /** Older versions stay for a while, so that a download under way can finish. */
 export async function removeOldVersions(out: string, current: CatalogueMeta): Promise<void> {
   const folder = catalogueFolder(out);
@@ -67,13 +89,14 @@ export async function removeOldVersions(out: string, current: CatalogueMeta): Pr
 /** Writes the snapshot, and then `meta.json`. Until that last step, phones see the previous catalogue whole. */
 export async function publish(
   content: SnapshotContent,
-  { out, previous, checkedAt, fictitious, lock }: Publication,
+  { out, previous, sameMedicines, checkedAt, fictitious, lock }: Publication,
 ): Promise<CatalogueMeta> {
   const folder = catalogueFolder(out);
   const draft = join(folder, `.draft-${process.pid}`);
   await mkdir(folder, { recursive: true });
   try {
-    const layout = await writeDraft(draft, content);
+    const same = previous && sameMedicines && (await startsAlike(snapshotPath(out, previous), content));
+    const layout = same ? previous : await writeDraft(draft, content);
     const unchanged = previous?.sha256 === layout.sha256;
     const meta = metaSchema.parse({
       ...layout,

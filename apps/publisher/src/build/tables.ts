@@ -33,28 +33,22 @@ export async function readTables(
   published: Catalogue | undefined,
   report: Report,
 ): Promise<Tables> {
-  const outcome = published ? 'its last published copy stays' : 'the catalogue goes without it';
   const attempt = <Value>(name: string, reading: Promise<Value>) =>
     reading.catch((error: unknown) => {
-      report.problem(name, `${reasonOf(error)}; ${outcome}`);
+      report.problem(name, `${reasonOf(error)}${published ? '; its last published copy stays' : ''}`);
       return null;
     });
 
-  const species = readSpeciesRows(client).then(speciesOfRows);
   const [freshSpecies, atcvet, supply, nomenclator] = await Promise.all([
-    published
-      ? attempt('The species table', species)
-      : species.catch((cause: unknown) => {
-          throw new PublisherError(`The species table could not be read: ${reasonOf(cause)}.`, { cause });
-        }),
+    attempt('The species table', readSpeciesRows(client).then(speciesOfRows)),
     attempt('The ATCvet table', readAtcvetLabels(client)),
     attempt('The list of supply problems', readSupplyRows(client)),
     attempt('The nomenclátor (prescripcionVET.zip)', readNomenclator(client)),
   ]);
+  const species = freshSpecies ?? published?.index.species;
+  if (!species) throw new PublisherError('The species table could not be read, and there is no earlier copy.');
   return {
-    species: speciesTable(
-      freshSpecies ?? published?.index.species.filter(({ officialGroup }) => officialGroup !== null) ?? [],
-    ),
+    species: speciesTable(species),
     atcvet: atcvet ?? (await publishedLabels(published)),
     supply,
     nomenclator,

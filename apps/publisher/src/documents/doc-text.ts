@@ -7,16 +7,21 @@ import { EXTRACTOR, type Library } from './library.ts';
 
 export type DocTextMember = (record: RecordContent) => Promise<Uint8Array<ArrayBuffer>>;
 
+function filesOf({ id, editions }: RecordContent) {
+  const files = DOC_TYPES.flatMap((type) => {
+    const fileHash = editions[type]?.fileHash;
+    return fileHash ? { type, fileHash } : [];
+  });
+  return { files, key: JSON.stringify([CATALOGUE_FORMAT, EXTRACTOR, id, files]) };
+}
+
 /** A record's `DocText` member: the text of exactly the files that its editions name. Encoding is slow, so it is kept. */
 export const docTextMembers =
   (shelf: Shelf, library: Library, published: Catalogue | undefined): DocTextMember =>
-  async ({ id, editions }) => {
-    const files = DOC_TYPES.flatMap((type) => {
-      const fileHash = editions[type]?.fileHash;
-      return fileHash ? { type, fileHash } : [];
-    });
-    const key = JSON.stringify([CATALOGUE_FORMAT, EXTRACTOR, id, files]);
-    const kept = shelf.getPacked(key);
+  async (record) => {
+    const { id } = record;
+    const { files, key } = filesOf(record);
+    const kept = shelf.get(key);
     if (kept) return kept;
 
     const text: DocText = {};
@@ -30,6 +35,6 @@ export const docTextMembers =
       if (pages?.some((page) => page !== '')) text[type] = pages;
     }
     const member = encodeDocText(id, text);
-    if (allFromLibrary && files.length > 0) shelf.putPacked(key, member);
+    if (allFromLibrary && files.length > 0) shelf.put(key, member);
     return member;
   };

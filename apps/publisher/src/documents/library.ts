@@ -1,3 +1,5 @@
+import { deflateSync, inflateSync } from 'node:zlib';
+
 import type { DocType } from '@vdr/catalogue';
 
 import { NotFoundError, type AgencyClient } from '../agency/client.ts';
@@ -40,18 +42,24 @@ export interface Library {
   fetch(request: DocumentRequest): Promise<Reading>;
   readingOf(type: DocType, fileHash: string): Reading | undefined;
   pagesOf(type: DocType, fileHash: string): string[] | undefined;
+  /** Whether any file was extracted on this night. */
+  hasNewText(): boolean;
 }
 
 export function createLibrary(shelf: Shelf, client: AgencyClient, pool: PdfPool, now: number): Library {
   const today = Math.floor(now / DAY_MS);
   const copyKey = ({ id, type }: DocumentRequest) => `copy/${id}/${type}`;
   const fileKey = (part: string, type: DocType, fileHash: string) => `${part}/${EXTRACTOR}/${type}/${fileHash}`;
-  const pagesOf = (type: DocType, fileHash: string) => getJson<string[]>(shelf, fileKey('pages', type, fileHash));
+  const pagesOf = (type: DocType, fileHash: string) => {
+    const packed = shelf.get(fileKey('pages', type, fileHash));
+    return packed && (JSON.parse(inflateSync(packed).toString()) as string[]);
+  };
   const readingOf = (type: DocType, fileHash: string) =>
     shelf.keep(fileKey('pages', type, fileHash))
       ? getJson<Reading>(shelf, fileKey('reading', type, fileHash))
       : undefined;
 
+  let extracted = false;
   let failuresInARow = 0;
   const download = async (url: string) => {
     if (failuresInARow >= GIVE_UP_AFTER) throw new Error(`not asked for, after ${GIVE_UP_AFTER} failures in a row`);
@@ -75,7 +83,8 @@ export function createLibrary(shelf: Shelf, client: AgencyClient, pool: PdfPool,
     const reading = pool
       .extract({ bytes, type })
       .then(({ pages, ...found }) => {
-        shelf.put(fileKey('pages', type, fileHash), JSON.stringify(pages));
+        extracted = true;
+        shelf.put(fileKey('pages', type, fileHash), deflateSync(JSON.stringify(pages), { level: 1 }));
         shelf.put(key, JSON.stringify({ fileHash, ...found }));
         return { fileHash, ...found };
       })
@@ -101,5 +110,6 @@ export function createLibrary(shelf: Shelf, client: AgencyClient, pool: PdfPool,
     },
     readingOf,
     pagesOf,
+    hasNewText: () => extracted,
   };
 }

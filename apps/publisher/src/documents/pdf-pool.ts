@@ -7,7 +7,7 @@ import { MAX_PDF_SECONDS } from '../limits.ts';
 import type { Extraction, PdfTask } from './pdf-worker.ts';
 
 const WORKER = new URL(`./pdf-worker${extname(import.meta.url)}`, import.meta.url);
-const WORKER_HEAP_MB = 512;
+const WORKER_HEAP = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 32 };
 const MARK_WITHIN_BYTES = 2048;
 
 export interface PdfPool {
@@ -27,7 +27,7 @@ export function createPdfPool(): PdfPool {
         minThreads: 1,
         maxThreads: availableParallelism(),
         idleTimeout: 60_000,
-        resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+        resourceLimits: WORKER_HEAP,
       });
       const signal = AbortSignal.timeout(MAX_PDF_SECONDS * 1000);
       try {

@@ -51,8 +51,8 @@ function hasRaisedText(line: Line, i: number, lines: Line[]): boolean {
 }
 
 /** A fraction's bar, a table's rule and a strike-through all fail this. */
-const underlines = ({ isImage, left, right, top, bottom }: Drawing, line: Line): boolean =>
-  !isImage &&
+const underlines = ({ isShape, left, right, top, bottom }: Drawing, line: Line): boolean =>
+  isShape &&
   top >= line.baseline - 0.05 * line.size &&
   bottom <= line.baseline + 0.3 * line.size &&
   left >= line.left - line.size &&
@@ -84,7 +84,9 @@ export function paragraphsOf(lines: Line[], rightMargin: number): string {
       const full = line.right - line.left > 0.75 * (rightMargin - line.left);
       const apart = next.page === line.page && next.baseline - line.baseline > PARAGRAPH_GAP * line.size;
       const goesOn = /^\p{Ll}/u.test(next.text) || (full && !/^\p{Lu}[^.:]{0,40}:/u.test(next.text));
-      if (apart || !goesOn || /[.:]$/.test(line.text) || STARTS_ITEM.test(next.text)) return `${line.text}\n`;
+      // After a full stop, only an abbreviation is followed by something other than a capital.
+      const closes = /[.:]$/.test(line.text) && (!full || /^\p{Lu}/u.test(next.text));
+      if (apart || !goesOn || closes || STARTS_ITEM.test(next.text)) return `${line.text}\n`;
       return /\S-$/.test(line.text) ? line.text : `${line.text} `;
     })
     .join('');

@@ -14,17 +14,20 @@ const QUOTED = ['dosing', 'withdrawal'] as const;
 /** No page's text starts or ends this near its edge, as a share of its height. */
 const PAGE_EDGE = 0.045;
 
+const precedes = (a: Heading, b: Heading) => HEADING_ORDER.indexOf(a.kind) < HEADING_ORDER.indexOf(b.kind);
+
 /** The heading that closes a section, where there is no doubt about it. */
 function endOf(start: Heading, headings: Heading[], lines: Line[]): Heading | undefined {
-  const end = headings.find(({ at }) => at > start.at);
-  if (!end || HEADING_ORDER.indexOf(end.kind) <= HEADING_ORDER.indexOf(start.kind)) return undefined;
-  if (headings.some((other) => other !== end && other.kind === end.kind)) return undefined;
+  const later = headings.filter(({ at }) => at > start.at);
+  const [end, ...others] = later;
+  if (!end || !precedes(start, end) || !others.every((other) => precedes(end, other))) return undefined;
 
   const [major, minor] = start.number ?? [NaN, NaN];
   const passesAHeading = lines.slice(start.at + 1, end.at).some((line, i) => {
     const [lineMajor, lineMinor] = numberOf(line) ?? [0, 0];
     const isLater = lineMajor === major ? lineMinor > minor : lineMajor === major + 1 && lineMinor > 0;
-    return isLater && !continuesSentence(lines, start.at + 1 + i);
+    const namesALaterHeading = later.some(({ number }) => number?.[0] === lineMajor && number[1] === lineMinor);
+    return isLater && !namesALaterHeading && !continuesSentence(lines, start.at + 1 + i);
   });
   return passesAHeading ? undefined : end;
 }
