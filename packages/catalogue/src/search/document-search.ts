@@ -61,6 +61,10 @@ function patternOf(phrase: string): RegExp {
   return new RegExp(source, 'g');
 }
 
+/** Spacing is ignored, but the "or al" of "por algún" is no hit for "oral". */
+const straddlesWords = (hit: RegExpExecArray, wordCount: number) =>
+  hit[0].split(/[^\s\u00ad\u2010-]\s+/).length > wordCount && /[a-zà-ÿ]/i.test(hit.input[hit.index - 1] ?? '');
+
 function excerptOf(text: string, from: number, to: number): string {
   const start = Math.max(0, from - EXCERPT_BEFORE);
   const end = Math.min(text.length, to + EXCERPT_AFTER);
@@ -75,15 +79,14 @@ export function searchPages(pages: readonly string[], query: string): PageHit[] 
   const phrase = query.length > MAX_QUERY_LENGTH ? '' : fold(query);
   if (phrase === '') return [];
   const pattern = patternOf(phrase);
+  const wordCount = phrase.split(' ').length;
   const mayHaveLigature = /f|st/.test(phrase);
 
   return pages.flatMap((page, at) => {
     const text = mayHaveLigature ? page.replace(LIGATURES, (ligature) => ligature.normalize('NFKD')) : page;
-    pattern.lastIndex = 0;
-    const first = pattern.exec(text);
+    const hits = [...text.matchAll(pattern)].filter((hit) => !straddlesWords(hit, wordCount));
+    const [first] = hits;
     if (!first) return [];
-    let count = 1;
-    while (pattern.test(text)) count++;
-    return { page: at + 1, count, excerpt: excerptOf(text, first.index, first.index + first[0].length) };
+    return { page: at + 1, count: hits.length, excerpt: excerptOf(text, first.index, first.index + first[0].length) };
   });
 }

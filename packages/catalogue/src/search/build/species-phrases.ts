@@ -15,7 +15,8 @@ export function speciesPhrases(): (species: Species) => string[] {
     // "Caballos no destinados a consumo humano" must not be found by "consumo humano".
     const name = species.name.replace(/\s(no|excepto|salvo)\s.*/i, '');
     const animal = animalOf({ ...species, name });
-    const covered = ANIMALS.filter((each) => each !== animal && matchesChoice(species, groupChoice(each)));
+    const groups = ANIMALS.filter((each) => matchesChoice(species, groupChoice(each)));
+    const covered = groups.length > 1 ? groups : [];
     // What is for "Bovino" is for calves too, but what is for "Vacas" is not.
     const whole = [name, ...covered];
     return [animal, ...whole, ...[animal, ...whole].flatMap(otherNames), ...whole.flatMap(members)];

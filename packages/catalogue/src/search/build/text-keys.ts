@@ -1,5 +1,5 @@
 import { canonicalNumber, strengthKey, unitOf, writtenNumber } from '../language/strengths.ts';
-import { isNumber, isVitamin, isWord, tokensOf } from '../language/tokens.ts';
+import { isNumber, isVitamin, isWord, tokensOf, vitaminStartKey } from '../language/tokens.ts';
 
 /** What may stand between a number and the unit that it shares with a later one: "de 4 a 10 kg". */
 const RANGE_WORDS = new Set(['a', 'hasta', 'y']);
@@ -31,7 +31,10 @@ export function keysOf(text: string): string[] {
   const tokens = tokensOf(text);
   return tokens.flatMap((token, at) => {
     if (isNumber(token)) return numberKeys(tokens, at);
-    return isVitamin(token) ? vitaminKeys(token) : [token];
+    if (isVitamin(token)) return vitaminKeys(token);
+    const next = tokens[at + 1] ?? '';
+    const starts = isWord(next) && token.startsWith('vit') ? tokensOf(`${token} ${next[0]}`).filter(isVitamin) : [];
+    return [token, ...starts.map(vitaminStartKey)];
   });
 }
 

@@ -63,7 +63,9 @@ export function rank(matches: readonly Match[], ties: Match, allowed?: Bits): Ra
       const cost = sum * TIE_RANGE + layer.cost;
       let group = byCost.get(cost);
       if (!group) byCost.set(cost, (group = []));
-      for (const last = block * 32 + 31; hit !== 0; hit &= hit - 1) group.push(last - clz32(hit & -hit));
+      const last = block * 32 + 31;
+      // On Hermes, writing past the end takes half the time of `push`.
+      for (let length = group.length; hit !== 0; hit &= hit - 1) group[length++] = last - clz32(hit & -hit);
     }
   }
 

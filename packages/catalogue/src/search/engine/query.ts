@@ -1,5 +1,5 @@
 import { canonicalNumber, strengthKey, unitOf, unitsStartingWith, writtenNumber } from '../language/strengths.ts';
-import { FILLERS, isNumber, isWord, PLAIN_SALTS } from '../language/tokens.ts';
+import { FILLERS, isNumber, isWord, PLAIN_SALTS, vitaminStartKey } from '../language/tokens.ts';
 import { allBits } from '../store/bits.ts';
 import { ABSENT } from './fields.ts';
 import { both, costlier, either, type Match } from './match.ts';
@@ -43,7 +43,7 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
   function single(token: string, role: Role): Match {
     const unfinished = role === 'unfinished';
     if (isNumber(token)) return number(token, unfinished);
-    if (!isWord(token)) return find(token, WHOLE);
+    if (!isWord(token)) return either(find(token, WHOLE), unfinished ? find(vitaminStartKey(token), WHOLE) : []);
     const match = find(token, {
       prefixes: unfinished || token.length >= MIN_HIDDEN_PREFIX ? 'all' : 'shown',
       variants: unfinished ? 'all' : 'long',
@@ -68,9 +68,9 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
     return either(...tied, bare, apart);
   }
 
-  /** "nex gard", "l4" or "100 000": one word typed as two. `undefined` where the index has no such word. */
+  /** "nex gard", "l4" or the start of "100 000": one word typed as two. `undefined` where the index has no such word. */
   function joined(first: string, second: string, role: Role): Match | undefined {
-    const canJoin = isNumber(first) ? /^\d{3}$/.test(second) : isWord(first);
+    const canJoin = isNumber(first) ? /^00?$/.test(second) : isWord(first);
     if (!canJoin || !vocabulary.hasPrefix(first + second)) return undefined;
     const asOne = find(first + second, isNumber(second) && role !== 'unfinished' ? WHOLE : PREFIX);
     const apart = both(single(first, isOptional(first) ? 'optional' : 'required'), single(second, role));
@@ -107,7 +107,7 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
         const startsStrength = isNumber(next) && unitOf(tokens[at + 2]);
         const pair = isStrength
           ? recall(`${token}=${next} ${role}`, () => strength(token, next, role))
-          : (!startsStrength || isNumber(token)) && recall(`${token}+${next} ${role}`, () => joined(token, next, role));
+          : !startsStrength && recall(`${token}+${next} ${role}`, () => joined(token, next, role));
         if (pair) {
           matches.push(pair);
           at++;

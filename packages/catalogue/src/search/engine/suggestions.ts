@@ -1,12 +1,9 @@
 import { fold, squeeze } from '../../fold.ts';
-import { soundOf } from '../language/spelling.ts';
 import { unitOf } from '../language/strengths.ts';
 import { isWord } from '../language/tokens.ts';
-import { countOnes } from '../store/bits.ts';
-import { lazy } from '../store/lazy.ts';
-import { editDistance, letterMask } from './edit-distance.ts';
+import { nearWordFinder, type NearWord } from './near-words.ts';
 import { isOptional } from './query.ts';
-import { parseSpelling, type Spelling, type Vocabulary } from './vocabulary.ts';
+import type { Vocabulary } from './vocabulary.ts';
 
 const MAX_SUGGESTIONS = 3;
 const MIN_LENGTH = 4;
@@ -17,44 +14,16 @@ const MAX_WORDS_TO_DROP = 6;
 const CANDIDATES = [8, 3];
 const LETTER_RUN = /[a-zA-Z\u00c0-\u024f\u0300-\u036f\u00ad\u200b-\u200f\u2060]+/g;
 
-interface Correction extends Spelling {
-  distance: number;
-}
-
 /** The corrections of one offer, by the word as typed. */
-type Fix = Map<string, Correction>;
+type Fix = Map<string, NearWord>;
 
-const DROPPED: Correction = { sound: '', word: '', accented: '', distance: 3 };
+const DROPPED: NearWord = { sound: '', word: '', accented: '', distance: 3 };
 
 /** Whole queries with the wrong words put right. Each one finds something; `countRows` says how much. */
 export function suggester(vocabulary: Vocabulary, countRows: (tokens: readonly string[]) => number) {
-  const masks = lazy(() => vocabulary.spellings().map(letterMask));
+  const nearWords = nearWordFinder(vocabulary.spellings);
 
-  function nearWords(typed: string, limit: number): Correction[] {
-    const sound = soundOf(typed);
-    const [mask, soundMask] = [letterMask(typed), letterMask(sound)];
-    const lines = vocabulary.spellings();
-    const near: Correction[] = [];
-    masks().forEach((letters, i) => {
-      if (countOnes(soundMask & ~letters) > limit && countOnes(mask & ~letters) > limit) return;
-      const spelling = parseSpelling(lines[i] as string);
-      if (spelling.word === typed || spelling.word.length < typed.length - limit - 1) return;
-      const written = editDistance(typed, spelling.word, limit);
-      const heard = editDistance(sound, spelling.sound, 1);
-      const distance = Math.min(
-        written.whole <= limit ? written.whole : Infinity,
-        heard.whole <= 1 ? heard.whole + 0.5 : Infinity,
-        // A slip in a word that is still being typed.
-        written.start <= 1 && typed.length > MIN_LENGTH ? 2.5 : Infinity,
-        // "estreptomicina" for dihidroestreptomicina: another drug, so it is offered and never searched.
-        typed.length >= MIN_LENGTH_FOR_TWO_EDITS && spelling.word.endsWith(typed) ? 1.75 : Infinity,
-      );
-      if (distance < Infinity) near.push({ ...spelling, distance });
-    });
-    return near;
-  }
-
-  function correctionsOf(typed: string, foundRows: boolean, count: number): Correction[] {
+  function correctionsOf(typed: string, foundRows: boolean, count: number): NearWord[] {
     const variants = vocabulary.variantsOf(typed).map((spelling) => ({ ...spelling, distance: 0 }));
     // With rows on screen, found by another spelling, only the closest words are worth an offer.
     const near = nearWords(typed, foundRows || typed.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2)
@@ -62,7 +31,7 @@ export function suggester(vocabulary: Vocabulary, countRows: (tokens: readonly s
       .filter(({ word }) => !variants.some((variant) => variant.word === word));
     return [...variants, ...near]
       .filter(({ word }) => vocabulary.has(word))
-      .sort((a, b) => a.distance - b.distance || (a.word < b.word ? -1 : 1))
+      .sort((a, b) => a.distance - b.distance || a.word.length - b.word.length || (a.word < b.word ? -1 : 1))
       .slice(0, count);
   }
 
@@ -106,10 +75,11 @@ export function suggester(vocabulary: Vocabulary, countRows: (tokens: readonly s
       }))
       .filter(({ rows }) => rows > 0)
       .sort((a, b) => a.distance - b.distance || b.rows - a.rows);
+    const farthest = Math.max(offers[0]?.distance ?? 0, 1) + 1;
     const clean = squeeze(query);
-    const texts = offers.map(({ fix }) =>
-      squeeze(clean.replace(LETTER_RUN, (run) => fix.get(fold(run))?.accented ?? run)),
-    );
+    const texts = offers
+      .filter(({ distance }) => distance < farthest)
+      .map(({ fix }) => squeeze(clean.replace(LETTER_RUN, (run) => fix.get(fold(run))?.accented ?? run)));
     return [...new Set(texts)].filter((text) => text !== clean).slice(0, MAX_SUGGESTIONS);
   };
 }

@@ -20,8 +20,9 @@ export interface Spelling {
 }
 
 export function parseSpelling(line: string): Spelling {
-  const [sound = '', word = '', accented = word] = line.split(' ');
-  return { sound, word, accented };
+  const parts = line.split(' ');
+  const word = parts[1] ?? '';
+  return { sound: parts[0] ?? '', word, accented: parts[2] ?? word };
 }
 
 /** How far beyond the very word a look-up goes. */
@@ -87,9 +88,10 @@ export function openVocabulary(stored: StoredVocabulary, size: number): (fields:
       add(lowerBound(keys, word), longer, isStart ? 'prefix' : 'whole');
       if (prefixes !== 'none') add(longer, prefixEnd(keys, word), 'prefix', prefixes === 'shown');
       const sound = variants === 'all' || (variants === 'long' && word.length >= MIN_SOUND) ? soundOf(word) : '';
-      if (sound.length >= (variants === 'all' ? 1 : MIN_SOUND)) {
+      const shortest = variants === 'all' ? 1 : MIN_SOUND;
+      if (sound.length >= shortest) {
         for (const each of variantsOf(word, sound)) addWord(each.word, 'variant');
-        for (const start of soundsOfStart(word, sound)) {
+        for (const start of soundsOfStart(word, sound).filter(({ length }) => length >= shortest)) {
           for (const line of keysWithPrefix(spellings(), start)) {
             if (!line.startsWith(word, line.indexOf(' ') + 1)) addWord(parseSpelling(line).word, 'variantPrefix');
           }

@@ -24,7 +24,7 @@ export function soundsOfStart(start: string, sound: string): string[] {
   if (next) other = soundOf(start + next).slice(0, -1);
   else if (last === 'p') other = soundOf(`${start}h`);
   else if (/[ol]e$/.test(start)) other = `${sound.slice(0, -1)}s`;
-  return (other === sound ? [sound] : [sound, other]).filter((each) => each !== '');
+  return other === sound ? [sound] : [sound, other];
 }
 
 /** Shorter sounds are shared by words that have nothing in common: ACTH and "act". */

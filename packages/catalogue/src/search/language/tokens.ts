@@ -5,20 +5,24 @@ const GREEK: Record<string, string> = { α: 'alfa ', β: 'beta ', γ: 'gamma ', 
 // The number is part of the vitamin's name only where it is one that exists, and not the start of a strength.
 const VITAMIN =
   /\bvit(?:amin[ae]?s?)?[ .-]+(?:(b ?-?(?:12|[1-9])|[dk] ?-?[1-3])(?![.,]?\d| ?(?:mg|g|ui|%))|([a-ehk])(?![a-z]))/g;
+const SPACED_THOUSANDS = /\b[1-9]\d{0,2}(?: \d{3})? 000\b/g;
 const TOKEN = /vit:[a-z]\d*|\d+(?:[.,]\d+)*|[a-z]+|%/g;
 
 /** The words and numbers of a text. "Vitamina B 12" is the one token `vit:b12`, since each part means little alone. */
 export function tokensOf(text: string): string[] {
   const plain = PLAIN_TEXT.test(text) ? text.toLowerCase() : fold(text).replace(/[αβγμ]/g, (char) => GREEK[char] ?? '');
-  if (!plain.includes('vit')) return plain.match(TOKEN) ?? [];
+  if (!/vit|\s000/.test(plain)) return plain.match(TOKEN) ?? [];
   const marked = plain
     .replace(/\s+/g, ' ')
+    .replace(SPACED_THOUSANDS, (number) => number.replace(/ /g, '.'))
     .replace(VITAMIN, (_, long?: string, letter?: string) => ` vit:${(long ?? letter ?? '').replace(/[ -]/g, '')} `);
   return marked.match(TOKEN) ?? [];
 }
 
 export const isNumber = (token: string): boolean => token >= '0' && token < ':';
 export const isVitamin = (token: string): boolean => token.startsWith('vit:');
+/** The key of "vitamina" followed by a word, which reads as the vitamin of its first letter until more is typed. */
+export const vitaminStartKey = (vitamin: string): string => `${vitamin}+`;
 export const isWord = (token: string): boolean => token >= 'a' && !isVitamin(token);
 
 /** Words that only link others. */
