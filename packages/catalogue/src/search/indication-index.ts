@@ -1,12 +1,13 @@
 import { parseJson } from '../snapshot/meta.ts';
 import { FIELD } from './engine/fields.ts';
+import { rank, rankedRows, type Match } from './engine/match.ts';
 import { textSearch } from './engine/text-search.ts';
 import { openVocabulary } from './engine/vocabulary.ts';
 import { placesOfChoice } from './facets.ts';
-import { allBits, hasRow } from './store/bits.ts';
-import { openKeyTable } from './store/key-table.ts';
-import { unpackNumbers, unpackRows } from './store/packing.ts';
-import type { StoredIndications } from './stored-index.ts';
+import { addRow, allBits, countOnes, noBits } from './store/bits.ts';
+import { lazy } from './store/lazy.ts';
+import { addPackedRows, unpackNumbers, unpackRows } from './store/packing.ts';
+import { STANDINGS, type StoredIndications } from './stored-index.ts';
 import { MAX_QUERY_LENGTH, type IndicationIndex, type IndicationResult, type SearchIndex } from './types.ts';
 
 /** Searches uses, each one term for one species, so that words and species can only match in the same indication. */
@@ -15,9 +16,19 @@ export function openIndicationIndex(text: string, index: SearchIndex): Indicatio
   const size = stored.uses.length;
   const vocabulary = openVocabulary(stored.vocabulary, size)(Object.values(FIELD));
   const { search } = textSearch(vocabulary, [{ cost: 0, bits: allBits(size) }]);
-  const bySpecies = openKeyTable(stored.bySpecies, size);
-  const medicines: number[][] = [];
-  const medicinesOf = (use: number) => (medicines[use] ??= unpackRows(stored.medicines[use] ?? ''));
+  const speciesOfUse = lazy(() => stored.uses.map((use) => (unpackNumbers(use)[1] ?? 0) - 1));
+  const standings = lazy((): Match => {
+    const layers = STANDINGS.map((cost) => ({ cost, bits: noBits(index.size) }));
+    for (let row = 0; row < index.size; row++) addRow((layers[index.standing(row)] as Match[number]).bits, row);
+    return layers;
+  });
+  const usesByRow = lazy(() => {
+    const byRow: number[][] = Array.from({ length: index.size }, () => []);
+    stored.medicines.forEach((rows, use) => unpackRows(rows).forEach((row) => byRow[row]?.push(use)));
+    return byRow;
+  });
+  const medicinesOf = (uses: readonly number[]) =>
+    uses.reduce((bits, use) => addPackedRows(bits, stored.medicines[use] ?? ''), noBits(index.size));
 
   function describe(uses: readonly number[]): ReturnType<IndicationResult['matched']> {
     const indications = uses.map((use) => {
@@ -33,33 +44,22 @@ export function openIndicationIndex(text: string, index: SearchIndex): Indicatio
       if (query.length > MAX_QUERY_LENGTH) {
         return { rows: [], suggestions: [], hiddenByFilters: 0, refusal: 'tooLong', matched: () => [] };
       }
-      const allowed = choice && bySpecies.withAny(placesOfChoice(stored.species, choice).map(String));
+      const chosen = choice && new Set(placesOfChoice(stored.species, choice));
       const { groups, suggestions } = search(query);
-      const usesByRow = new Map<number, number[]>();
-      const filteredOut = new Set<number>();
-
-      const rows = groups.flatMap((uses) => {
-        const added: number[] = [];
-        for (const use of uses) {
-          const passes = !allowed || hasRow(allowed, use);
-          for (const row of medicinesOf(use)) {
-            if (!passes) filteredOut.add(row);
-            else if (!usesByRow.get(row)?.push(use)) {
-              usesByRow.set(row, [use]);
-              added.push(row);
-            }
-          }
-        }
-        // A typed array sorts numbers natively, with no callback.
-        const order = Int32Array.from(added, (row) => index.standing(row) * index.size + row).sort();
-        return Array.from(order, (key) => key % index.size);
-      });
+      const passes = (use: number) => !chosen || chosen.has(speciesOfUse()[use] ?? -1);
+      const passing = groups.map((uses) => uses.filter(passes));
+      const shown = passing.map((uses, cost) => ({ cost, bits: medicinesOf(uses) }));
+      const rows = rankedRows(rank([shown], standings()));
+      const matching = chosen
+        ? medicinesOf(groups.flat()).reduce((sum, block) => sum + countOnes(block), 0)
+        : rows.length;
 
       return {
         rows,
         suggestions,
-        hiddenByFilters: [...filteredOut].filter((row) => !usesByRow.has(row)).length,
-        matched: (row) => describe(usesByRow.get(row) ?? []),
+        hiddenByFilters: matching - rows.length,
+        matched: (row) =>
+          describe(passing.flatMap((uses) => (usesByRow()[row] ?? []).filter((use) => uses.includes(use)))),
       };
     },
   };

@@ -12,6 +12,7 @@ import { rowReader, substanceSetOf } from './row-reader.ts';
 import { hasRow, isEmpty, noBits, type Bits } from './store/bits.ts';
 import { openKeyTable, type StoredTable } from './store/key-table.ts';
 import { lazy } from './store/lazy.ts';
+import { openNumberTable } from './store/number-table.ts';
 import { addPackedRows } from './store/packing.ts';
 import { keysWithPrefix } from './store/sorted.ts';
 import type { StoredIndex } from './stored-index.ts';
@@ -41,7 +42,7 @@ export function openSearchIndex(text: string): SearchIndex {
   const table = (each: StoredTable) => lazy(() => openKeyTable(each, size));
   const facets = table(stored.facets);
   const substanceSets = table(stored.substanceSets);
-  const nationalCodes = table(stored.nationalCodes);
+  const nationalCodes = lazy(() => openNumberTable(stored.nationalCodes, size));
   const registrations = table(stored.registrations);
   const standings = lazy((): Match =>
     stored.standings.map((each, cost) => ({ cost, bits: addPackedRows(noBits(size), each) })),
@@ -78,7 +79,7 @@ export function openSearchIndex(text: string): SearchIndex {
   function byCode(query: string, allowed?: Bits): SearchResult {
     const nationalCode = nationalCodeOf(query);
     if (!nationalCode) return { ...resultOf(NOTHING), refusal: 'notANationalCode' };
-    return { ...resultOf(rankBits(nationalCodes().withAny([nationalCode]), allowed)), nationalCode };
+    return { ...resultOf(rankBits(nationalCodes()(Number(nationalCode)), allowed)), nationalCode };
   }
 
   /** "100000" may be a strength as well as a code, so the medicines that have the number follow the code's own. */

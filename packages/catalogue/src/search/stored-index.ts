@@ -2,6 +2,7 @@ import type { Status } from '../record/model.ts';
 import type { Species } from '../species/model.ts';
 import type { StoredVocabulary } from './engine/vocabulary.ts';
 import type { StoredTable } from './store/key-table.ts';
+import type { StoredNumbers } from './store/number-table.ts';
 
 export const STATUSES: readonly Status[] = ['authorised', 'suspended', 'revoked'];
 
@@ -35,7 +36,7 @@ export interface StoredIndex {
   vocabulary: StoredVocabulary;
   facets: StoredTable;
   substanceSets: StoredTable;
-  nationalCodes: StoredTable;
+  nationalCodes: StoredNumbers;
   registrations: StoredTable;
 }
 
@@ -48,9 +49,9 @@ export interface StoredIndications {
   /** The packed medicine rows of each use. */
   medicines: string[];
   vocabulary: StoredVocabulary;
-  /** The uses of each species, by its place. */
-  bySpecies: StoredTable;
 }
+
+export const STANDINGS = [0, 1, 2, 3];
 
 export const standingOf = (status: Status, marketed: boolean): number =>
   status === 'authorised' ? Number(!marketed) : STATUSES.indexOf(status) + 1;

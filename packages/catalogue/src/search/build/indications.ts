@@ -1,6 +1,5 @@
 import type { MedicineRecord } from '../../record/model.ts';
 import { FIELD } from '../engine/fields.ts';
-import { buildKeyTable } from '../store/key-table.ts';
 import { packNumbers, packRows } from '../store/packing.ts';
 import { byCodeUnits } from '../store/sorted.ts';
 import type { StoredIndications } from '../stored-index.ts';
@@ -43,6 +42,5 @@ export function buildIndicationIndex(unsorted: readonly MedicineRecord[]): Store
     uses: uses.map(({ packed }) => packed),
     medicines: uses.map(({ rows }) => packRows([...rows])),
     vocabulary: build(uses.map(({ term, place }) => [...termKeys(term), ...(speciesKeys[place] ?? [])])),
-    bySpecies: buildKeyTable(uses.map(({ place }) => [String(place)])),
   };
 }

@@ -5,9 +5,10 @@ import type { Species } from '../../species/model.ts';
 import { FACET } from '../facets.ts';
 import { nationalCodeOf, registrationKey } from '../identifiers.ts';
 import { buildKeyTable } from '../store/key-table.ts';
+import { buildNumberTable } from '../store/number-table.ts';
 import { packNumbers, packRows } from '../store/packing.ts';
 import { byCodeUnits } from '../store/sorted.ts';
-import { standingOf, STATUSES, type StoredIndex } from '../stored-index.ts';
+import { standingOf, STANDINGS, STATUSES, type StoredIndex } from '../stored-index.ts';
 import { buildMedicineVocabulary } from './medicine-words.ts';
 import { initialOf, listOf, sortRecords, speciesListOf } from './order.ts';
 
@@ -78,11 +79,11 @@ export function buildSearchIndex(unsorted: readonly MedicineRecord[], table: rea
       .sort((a, b) => byCodeUnits(a.id, b.id))
       .map(({ row }) => row),
     initials: records.map(({ name }) => initialOf(name)).join(''),
-    standings: [0, 1, 2, 3].map((standing) => packRows(rowsStanding(standing))),
+    standings: STANDINGS.map((standing) => packRows(rowsStanding(standing))),
     vocabulary: buildMedicineVocabulary(records),
     facets: buildKeyTable(records.map(facetsOf)),
     substanceSets: buildKeyTable(records.map(setOf).map((set) => (set === 0 ? [] : [String(set)]))),
-    nationalCodes: buildKeyTable(records.map(codesOf)),
+    nationalCodes: buildNumberTable(records.map((record) => codesOf(record).map(Number))),
     registrations: buildKeyTable(
       records.map(({ registrationNumber }) => [registrationKey(registrationNumber)].filter((key) => key !== '')),
     ),

@@ -38,7 +38,7 @@ const TIE_RANGE = 4;
 export function rank(matches: readonly Match[], ties: Match, allowed?: Bits): Ranking {
   const levels = [...matches, ties];
   const tieLevel = matches.length;
-  const byCost = new Map<number, number[]>();
+  const byCost: number[][] = [];
   const clz32 = Math.clz32;
   let hidden = 0;
 
@@ -60,9 +60,7 @@ export function rank(matches: readonly Match[], ties: Match, allowed?: Bits): Ra
         hit &= allowed[block] as number;
         if (hit === 0) continue;
       }
-      const cost = sum * TIE_RANGE + layer.cost;
-      let group = byCost.get(cost);
-      if (!group) byCost.set(cost, (group = []));
+      const group = (byCost[sum * TIE_RANGE + layer.cost] ??= []);
       const last = block * 32 + 31;
       // On Hermes, writing past the end takes half the time of `push`.
       for (let length = group.length; hit !== 0; hit &= hit - 1) group[length++] = last - clz32(hit & -hit);
@@ -76,5 +74,5 @@ export function rank(matches: readonly Match[], ties: Match, allowed?: Bits): Ra
     for (let i = 0; i < layerCount; i++) rows |= (first[i] as Match[number]).bits[block] as number;
     if (rows !== 0) part(block, rows, 0, 0);
   }
-  return { groups: [...byCost].sort((a, b) => a[0] - b[0]).map((entry) => entry[1]), hidden };
+  return { groups: Object.values(byCost), hidden };
 }

@@ -21,9 +21,18 @@ type Role = 'alone' | 'required' | 'optional' | 'unfinished';
 
 /** Turns a query's tokens into the matches that a row must be in. */
 export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[], unfinished: boolean) => Match[] {
-  const { find } = vocabulary;
   const everyRow = allBits(vocabulary.size);
   const absent: Match = [{ cost: ABSENT, bits: everyRow }];
+
+  // A single character starts the most words, and comes up at the start of every word that is typed.
+  const initials = new Map<string, Match>();
+  function find(word: string, reach: Reach): Match {
+    if (word.length > 1) return vocabulary.find(word, reach);
+    const key = `${word} ${reach.prefixes} ${reach.variants} ${reach.isStart}`;
+    const match = initials.get(key) ?? vocabulary.find(word, reach);
+    initials.set(key, match);
+    return match;
+  }
 
   function number(token: string, unfinished: boolean): Match {
     const forms = [...new Set([canonicalNumber(token), writtenNumber(token)])];

@@ -11,6 +11,10 @@ export function allBits(size: number): Bits {
 
 export const hasRow = (bits: Bits, row: number): boolean => ((bits[row >> 5] ?? 0) & (1 << row)) !== 0;
 
+export function addRow(bits: Bits, row: number): void {
+  (bits[row >> 5] as number) |= 1 << row;
+}
+
 export function addAll(target: Bits, other: Bits): Bits {
   for (let i = target.length - 1; i >= 0; i--) (target[i] as number) |= other[i] as number;
   return target;

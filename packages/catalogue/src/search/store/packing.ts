@@ -21,7 +21,7 @@ export function unpackNumbers(packed: string): number[] {
     const digit = packed.charCodeAt(i) - ZERO;
     carried += digit;
     if (digit === CARRY) continue;
-    numbers.push(carried);
+    numbers[numbers.length] = carried;
     carried = 0;
   }
   return numbers;
