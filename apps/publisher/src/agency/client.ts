@@ -25,7 +25,7 @@ export interface ClientOptions {
 }
 
 export interface AgencyClient {
-  get(url: string, maxBytes: number): Promise<Buffer>;
+  get(url: string, maxBytes: number, options?: { retry: boolean }): Promise<Buffer>;
   /** Ends the requests under way. */
   close(): void;
 }
@@ -56,11 +56,10 @@ export function createClient({ source, rate, retryDelayMs }: ClientOptions): Age
     timeout: TIMEOUT,
     maxRedirects: 5,
     retry: {
-      limit: RETRIES,
       maxRetryAfter: MAX_RETRY_AFTER_MS,
       calculateDelay({ computedValue, retryAfter, attemptCount }) {
+        if (retryAfter && retryAfter <= MAX_RETRY_AFTER_MS) quietUntil = Math.max(quietUntil, Date.now() + retryAfter);
         if (computedValue === 0) return 0;
-        if (retryAfter) quietUntil = Math.max(quietUntil, Date.now() + retryAfter);
         return retryAfter || retryDelayMs * 2 ** (attemptCount - 1);
       },
     },
@@ -75,9 +74,9 @@ export function createClient({ source, rate, retryDelayMs }: ClientOptions): Age
   });
 
   return {
-    async get(url, maxBytes) {
+    async get(url, maxBytes, { retry } = { retry: true }) {
       signal.throwIfAborted();
-      const request = http(target(new URL(url)), { responseType: 'buffer' });
+      const request = http(target(new URL(url)), { responseType: 'buffer', retry: { limit: retry ? RETRIES : 0 } });
       let tooLarge = false;
       void request.on('downloadProgress', ({ transferred, total = 0 }) => {
         tooLarge ||= Math.max(transferred, total) > maxBytes;

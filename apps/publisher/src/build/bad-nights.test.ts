@@ -143,6 +143,16 @@ describe('an SPC that cannot be read', () => {
   });
 });
 
+it('stops retrying documents after a long run of failures, but still asks for each', async () => {
+  const { agency, build } = await setUp();
+  agency.details = Array.from({ length: 90 }, (_, i) =>
+    detailOf(9901 + i, { docs: [{ ...spcLink(), url: `${agency.url}/${i}.pdf` }] }),
+  );
+  agency.fail(/pdf/, 503);
+  expect((await build()).problems).toHaveLength(90);
+  expect([agency.asked(/\/0.pdf/), agency.asked(/\/89.pdf/)]).toEqual([5, 1]);
+});
+
 describe('a night that publishes nothing', () => {
   it.each([
     ['half of the list', (agency) => (agency.listed = (_, i) => i % 2), /6 of the 12 .* --allow-removals/],

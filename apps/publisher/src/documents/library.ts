@@ -13,8 +13,8 @@ import type { Extraction } from './pdf-worker.ts';
 export const EXTRACTOR = 1;
 const DAY_MS = 86_400_000;
 const ROTATION_DAYS = 7;
-/** After this many downloads in a row have failed all their retries, the server is left alone for the night. */
-const GIVE_UP_AFTER = 50;
+/** After this many downloads in a row have failed, each gets one try until one succeeds, so that the night ends. */
+const RETRY_UNTIL = 50;
 
 export interface DocumentRequest {
   id: string;
@@ -62,9 +62,8 @@ export function createLibrary(shelf: Shelf, client: AgencyClient, pool: PdfPool,
   let extracted = false;
   let failuresInARow = 0;
   const download = async (url: string) => {
-    if (failuresInARow >= GIVE_UP_AFTER) throw new Error(`not asked for, after ${GIVE_UP_AFTER} failures in a row`);
     try {
-      const bytes = await client.get(url, MAX_PDF_BYTES);
+      const bytes = await client.get(url, MAX_PDF_BYTES, { retry: failuresInARow < RETRY_UNTIL });
       failuresInARow = 0;
       return bytes;
     } catch (error) {
