@@ -1,3 +1,4 @@
+// @ts-expect-error -- The package has no types.
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -10,6 +11,13 @@ export default defineConfig([
     rules: {
       eqeqeq: 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'Await fc.assert, or a failing property passes its test.',
+        },
+      ],
       // TypeScript checks imports itself, and knows the workspace's aliases.
       'import/no-unresolved': 'off',
     },

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
 import { MAX_SNAPSHOT_BYTES, metaSchema, snapshotFileName, type CatalogueMeta } from '@vdr/catalogue';
-import { writeSnapshot, type SnapshotContent } from '@vdr/catalogue/publishing';
+import { encodeOpening, writeSnapshot, type SnapshotContent } from '@vdr/catalogue/publishing';
 import writeFileAtomic from 'write-file-atomic';
 
 import { PublisherError } from '../errors.ts';
@@ -58,20 +58,11 @@ async function writeDraft(path: string, content: SnapshotContent) {
 }
 
 /**
- * Whether the writer starts the file as the published one starts, up to the first medicine's text. That covers the tables
+ * Whether the writer starts the file as the published one starts, up to the first record. That covers the tables
  * and indexes, and the compressor. With the same medicines too, the rest need not be compressed to know it is the same.
  */
 async function startsAlike(path: string, content: SnapshotContent): Promise<boolean> {
-  const members: Uint8Array[] = [];
-  const enough = new Error('The opening members are written');
-  await writeSnapshot(
-    { ...content, docText: () => Promise.reject(enough) },
-    (member) => members.push(member),
-    sha256,
-  ).catch((error: unknown) => {
-    if (error !== enough) throw error;
-  });
-  const opening = Buffer.concat(members);
+  const opening = Buffer.concat(encodeOpening(content));
   return opening.equals(await buffer(createReadStream(path, { end: opening.length - 1 })));
 }
 

@@ -15,7 +15,7 @@ const map = (fields, input) =>
 const terms = (...names) => names.map((nombre) => ({ especie: COWS, nombre }));
 
 describe('a reply', () => {
-  it('gives the same bytes in any order and spacing', () => {
+  it('gives the same bytes in any order and spacing', async () => {
     const lists = {
       especies: [COWS, SPECIES_ROWS[4], SPECIES_ROWS[6]],
       indicaciones: [...terms('Mastitis', 'mastitis', 'Neumonía'), { nombre: 'Mastitis' }],
@@ -34,7 +34,7 @@ describe('a reply', () => {
       fc.shuffledSubarray(rows, { minLength: rows.length }),
     ]);
     const expected = map(lists);
-    fc.assert(
+    await fc.assert(
       fc.property(fc.record(Object.fromEntries(shuffles)), (shuffled) => {
         expect(JSON.stringify(map({ ...shuffled, nombre: ' INVENTOL\u00a0 9901 ' }))).toBe(JSON.stringify(expected));
       }),

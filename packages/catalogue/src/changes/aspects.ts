@@ -55,7 +55,7 @@ const withdrawalFacts = (record: RecordContent): Fact[] =>
       const stated = cell.values.filter(({ state }) => state === 'stated');
       const signature = stated.map(({ length, route, form }) => canonical(`${length}|${route}|${form}`)).sort();
       return {
-        ...fact(`${row.label} · ${cell.label}`, cellText(cell, 'shortText'), signature.join()),
+        ...fact(`${row.label} · ${cell.label}`, cellText(cell, { withDays: false }), signature.join()),
         key: `${row.species?.code}|${canonical(cell.label)}`,
         blank: stated.length === 0,
       };

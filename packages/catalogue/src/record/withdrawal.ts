@@ -59,7 +59,12 @@ function valuesWithGaps(listed: WithdrawalPeriod[], record: WithdrawalFacts, ofS
   );
   const uses = [...ofSpecies, ...record.routes.map((route) => ({ route, form: null }))];
   const agrees = (a: string | null, b: string | null) => a === null || b === null || fold(a) === fold(b);
-  const values: WithdrawalValue[] = [...stated];
+  // A row that names the tissue but no amount may be the agency's way of barring some of these animals.
+  const blanks = stated.length > 0 ? listed.filter(({ amount }) => amount === null) : [];
+  const values: WithdrawalValue[] = [
+    ...stated,
+    ...blanks.map(({ route, form }) => ({ state: 'missing' as const, route, form })),
+  ];
   for (const { route, form } of stated.length > 0 ? uses : []) {
     if (!values.some((value) => agrees(value.route, route) && agrees(value.form, form))) {
       values.push({ state: 'missing', route, form });

@@ -16,6 +16,17 @@ export interface SnapshotContent {
 
 export const encodeDocText = (id: string, text: DocText): Uint8Array<ArrayBuffer> => encodeMember(docTextKey(id), text);
 
+const openingOf = ({ records, species, atcvet }: SnapshotContent) => [
+  compress(`{"format":${CATALOGUE_FORMAT},\n`),
+  encodeMember('index', buildSearchIndex(records, species)),
+  encodeMember('atcvet', buildAtcvetTable(atcvet)),
+  encodeMember('indications', buildIndicationIndex(records)),
+];
+
+/** The members that come before the first record: the format, the indexes and the ATCvet table. */
+export const encodeOpening = (content: SnapshotContent): Uint8Array[] =>
+  openingOf({ ...content, records: sortRecords(content.records) });
+
 /** Hands the snapshot to `write` member by member, and returns what `meta.json` says of its layout. */
 export async function writeSnapshot(
   content: SnapshotContent,
@@ -31,10 +42,7 @@ export async function writeSnapshot(
     await write(bytes);
   };
 
-  await add(compress(`{"format":${CATALOGUE_FORMAT},\n`));
-  await add(encodeMember('index', buildSearchIndex(records, content.species)));
-  await add(encodeMember('atcvet', buildAtcvetTable(content.atcvet)));
-  await add(encodeMember('indications', buildIndicationIndex(records)));
+  for (const member of openingOf({ ...content, records })) await add(member);
   for (const record of records) {
     await add(encodeMember(recordKey(record.id), record));
     await add(await content.docText(record));

@@ -113,7 +113,11 @@ export function recordView(record: RecordContent, choice: SpeciesChoice | null =
     const groups = groupBy(rows.filter(inView), ({ speciesCode }) => speciesCode);
     const named = sortSpecies(record.species).flatMap(({ code, name }) => {
       const group = groups.get(code);
-      return group ? [{ name, entries: entriesOf(group) }] : [];
+      if (group) return [{ name, entries: entriesOf(group) }];
+      // Beside the other species' lists, silence would read as "none".
+      const isGap =
+        groups.size > 0 && !groups.has(null) && record.speciesCodes.includes(code) && inView({ speciesCode: code });
+      return isGap ? [{ name, entries: [{ text: words.missing }] }] : [];
     });
     const alike = [...groupBy(named, ({ entries }) => JSON.stringify(entries)).values()];
     return [

@@ -4,14 +4,15 @@ import type { RecordContent } from '../record/model.ts';
 import { periodDays, withdrawalTable, type WithdrawalValue } from '../record/withdrawal.ts';
 import type { Species } from '../species/model.ts';
 import { withdrawalWords as words } from '../wording/withdrawal.ts';
+import { joined } from './phrases.ts';
 import type { Tone } from './tone.ts';
 
 export interface WithdrawalValueView {
   state: WithdrawalValue['state'];
-  /** `60 horas (2,5 días)`. */
-  text: string;
   /** `60 horas`. */
-  shortText: string;
+  text: string;
+  /** `(2,5 días)`. */
+  inDays: string | null;
   /** Its route and form, where the medicine has several, and the agency's word for the tissue, where it says more. */
   use: string | null;
   /** Equal for periods that are equally long, such as 72 horas and 3 días. */
@@ -63,8 +64,8 @@ export function withdrawalView(record: RecordContent): WithdrawalRowView[] {
     ];
     return {
       state: value.state,
-      text: stated ? words.periodWithDays(value) : words[value.state],
-      shortText: stated ? words.period(value) : words[value.state],
+      text: stated ? words.period(value) : words[value.state],
+      inDays: stated ? words.inDays(value) : null,
       use: use.filter(Boolean).join(', ').toLowerCase() || null,
       length: lengthOf(value),
       route: value.route,
@@ -84,5 +85,5 @@ export function withdrawalView(record: RecordContent): WithdrawalRowView[] {
 }
 
 /** A cell's values on one line. */
-export const cellText = ({ values }: WithdrawalCellView, form: 'text' | 'shortText' = 'text'): string =>
-  values.map((value) => (value.use ? `${value[form]} — ${value.use}` : value[form])).join('; ');
+export const cellText = ({ values }: WithdrawalCellView, { withDays = true } = {}): string =>
+  values.map(({ text, inDays, use }) => joined([joined([text, withDays && inDays], ' '), use], ' — ')).join('; ');

@@ -68,10 +68,11 @@ export const recordWords = {
     supply: 'Problema de suministro',
     supplyBelow: 'Tienes la nota de la agencia en el apartado Suministro.',
     notTarget: (species: string) => `${species}: no es especie de destino`,
-    targets: (names: string[]) => `Sus especies de destino son: ${listText(names)}.`,
+    targets: (names: string[]) =>
+      `${names.length === 1 ? 'Su especie de destino es' : 'Sus especies de destino son'} ${listText(names)}.`,
     noTargets: 'No constan sus especies de destino',
     checkSheet: 'Compruébalo en la ficha técnica.',
-    contraindicated: 'La agencia lo incluye entre las contraindicaciones.',
+    contraindicated: 'Está contraindicado, según la agencia.',
     oldCopy: 'Ficha sin actualizar',
     oldCopyDetail: (date: IsoDateTime) =>
       `No se ha podido leer este medicamento en la agencia desde el ${dateText(date)}. Puede haber cambiado.`,

@@ -21,16 +21,16 @@ function period({ amount, unit }: Period): string {
   return `${amountText(amount)} ${known?.[amountValue(amount) === 1 ? 0 : 1] ?? unit}`;
 }
 
-/** The same, with days after it where they are exact: `60 horas (2,5 días)`. */
-function periodWithDays(value: Period): string {
+/** What follows a period in other units, where it is an exact number of days: `(2,5 días)`. */
+function inDays(value: Period): string | null {
   const days = periodDays(value);
   const adds = days !== null && days === Number(days.toFixed(2)) && !fold(value.unit ?? '').startsWith('dia');
-  return adds ? `${period(value)} (${period({ amount: String(days), unit: 'días' })})` : period(value);
+  return adds ? `(${period({ amount: String(days), unit: 'días' })})` : null;
 }
 
 export const withdrawalWords = {
   period,
-  periodWithDays,
+  inDays,
   tissue: { meat: 'Carne', milk: 'Leche', eggs: 'Huevos', honey: 'Miel', other: 'Tejido no indicado' },
   noSpecies: 'Especie no indicada',
   noRoute: 'vía no indicada',

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+
+import { period, record } from '../../test/fixtures.ts';
+import { compareWithdrawal } from './compare.ts';
+
+const milk = (amount, unit, route) => period('Bovino', 'Leche', amount, unit, route);
+const differing = (left, right) =>
+  compareWithdrawal(record(left), record(right)).flatMap(({ species, tissue, differs }) =>
+    differs ? `${species} ${tissue}` : [],
+  );
+
+test.each([
+  [milk('72', 'Horas'), milk('3', 'Días'), []],
+  [milk('2', 'Semanas'), milk('14', 'Días'), []],
+  [milk('60', 'Horas'), milk('3', 'Días'), ['Bovino Leche']],
+  [milk(), milk('0', 'Días'), ['Bovino Leche']],
+  [milk('1', 'Meses'), milk('30', 'Días'), ['Bovino Leche']],
+  [milk('3', null), milk('3', 'Días'), ['Bovino Leche']],
+])('periods differ only where their lengths may (%#)', (left, right, rows) => {
+  expect(differing({ withdrawalPeriods: [left] }, { withdrawalPeriods: [right] })).toEqual(rows);
+});
+
+test('the same figures under swapped routes differ', () => {
+  const by = (first, second) => ({
+    routes: ['A', 'B'],
+    withdrawalPeriods: [milk(first, 'Días', 'A'), milk(second, 'Días', 'B')],
+  });
+  expect(differing(by('2', '5'), by('5', '2'))).toEqual(['Bovino Leche']);
+});
+
+test('a species that only one of them lists differs', () => {
+  expect(differing({ targets: ['Bovino', 'Porcino'] }, {})).toEqual([
+    'Porcino Carne',
+    'Porcino Leche',
+    'Porcino Huevos',
+  ]);
+});
