@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-import { appName } from './src/messages/app-name.ts';
+import { appName, localNetworkReason } from './src/messages/app-name.ts';
 import { PALETTE } from './src/ui/theme/palette.ts';
 
 const IDENTIFIER = 'es.vademecumvet.app';
@@ -15,7 +15,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: IDENTIFIER,
     supportsTablet: true,
-    infoPlist: { CFBundleDevelopmentRegion: 'es', CFBundleLocalizations: ['es'], ITSAppUsesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'es',
+      CFBundleLocalizations: ['es'],
+      NSLocalNetworkUsageDescription: localNetworkReason,
+      ITSAppUsesNonExemptEncryption: false,
+    },
   },
   android: {
     package: IDENTIFIER,

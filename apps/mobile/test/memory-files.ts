@@ -36,6 +36,6 @@ export function memoryFiles(disk = new Map(), hooks = {}) {
       ...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
     ]),
     remove: step('remove', (path) => [path, ...under(path)].forEach((each) => disk.delete(each))),
-    freeBytes: step('freeBytes', () => hooks.freeBytes ?? 1024 ** 3),
+    freeBytes: step('freeBytes', () => hooks.freeBytes?.() ?? 1024 ** 3),
   };
 }

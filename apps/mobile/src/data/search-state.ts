@@ -1,8 +1,14 @@
 import type { SearchFilters, SearchMode, SpeciesChoice } from '@vdr/catalogue';
 import { create } from 'zustand';
 
+export interface Search {
+  query: string;
+  mode: SearchMode;
+  filters: SearchFilters;
+}
+
 /** What is typed and chosen in Buscar and Indicaciones. Historial sets it too. */
-export const useSearch = create<{ query: string; mode: SearchMode; filters: SearchFilters }>(() => ({
+export const useSearch = create<Search>(() => ({
   query: '',
   mode: 'all',
   filters: {},

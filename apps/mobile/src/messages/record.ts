@@ -1,11 +1,11 @@
-import { countText, dateText } from '@vdr/catalogue';
+import { countText, dateText, recordWords } from '@vdr/catalogue';
 
 export const recordMessages = {
   title: 'Ficha',
   jumpLinks: 'Apartados de la ficha',
   officialRecord: 'Ver registro oficial',
   calculateDose: 'Calcular dosis',
-  missingDocument: (name: string) => `${name}: no consta`,
+  missingDocument: (name: string) => `${name}: ${recordWords.missing}`,
   openAtPage: (page: number | null) => (page === null ? 'Abrir la ficha técnica' : `Abrir la página ${page}`),
   narrowedTo: 'Ver datos de',
   sameSubstances: 'Con los mismos principios activos',

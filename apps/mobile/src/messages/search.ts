@@ -41,6 +41,9 @@ export const searchMessages = {
   didYouMean: '¿Quisiste decir…?',
   hidden: (count: number) => `Los filtros ocultan ${medicinesText(count)}.`,
   showHidden: (count: number): string => (count === 1 ? 'Mostrarlo' : 'Mostrarlos'),
+  revealed: (count: number) => `La lista incluye ${medicinesText(count)} fuera de los filtros.`,
+  hideAgain: 'Ocultar',
+  outsideFilters: 'Fuera de los filtros',
   longPressHint: 'Mantén pulsado para añadirlo a la comparación',
 };
 
@@ -59,13 +62,13 @@ export const filterMessages = {
   remove: (filter: string) => `Quitar el filtro ${filter}`,
   show: (count: number) => `Ver ${medicinesText(count)}`,
   atcvet: 'Código ATCvet',
-  atcvetPlaceholder: 'Empieza por, como QJ01',
+  atcvetPlaceholder: 'Por ejemplo, QJ01',
   atcvetChip: (prefix: string) => `ATCvet ${prefix}`,
   prescription: 'Receta',
   form: 'Forma farmacéutica',
   route: 'Vía de administración',
-  narrowList: 'Escribe para ver más',
-  moreOptions: (count: number) => `y ${countText(count)} más`,
+  narrowList: 'Escribe para acotar',
+  moreOptions: (count: number) => `Mostrar ${countText(count)} más`,
   marketed: 'Comercialización',
   withdrawal: 'Tiempo de espera',
   withdrawalStates: {

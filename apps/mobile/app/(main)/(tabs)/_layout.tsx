@@ -2,8 +2,6 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { guardedLayout } from '@/ui/shell/guard';
 
-export const unstable_settings = { anchor: 'index' };
-
 // The bar is drawn by the layout above, so that it stays in view over detail screens.
 export default function TabsLayout() {
   return (

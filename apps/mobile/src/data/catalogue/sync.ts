@@ -56,12 +56,16 @@ async function update(): Promise<void> {
   await changeSettings({ lastSyncAt: new Date().toISOString() });
 }
 
+/** A fault that a fresh download did not mend must not start one download after another. */
+const mended = new Set<string>();
+
 /** Marks a catalogue of which a part could not be read, so that the next check downloads it again. */
 function markDamaged({ folder }: Installed): boolean {
   const { catalogue } = getState();
   // A read can also fail because an update has just removed its folder.
-  if (catalogue?.folder !== folder || catalogue.damaged) return false;
+  if (catalogue?.folder !== folder || mended.has(catalogue.meta.version)) return false;
   const { meta, indexHash } = catalogue;
+  mended.add(meta.version);
   setState({ catalogue: { ...catalogue, damaged: true } });
   put('catalogue', ONLY, { meta, folder, indexHash, damaged: true }).catch(console.warn);
   return true;

@@ -8,7 +8,11 @@ import { changeSettings, currentSettings } from '../stored/settings';
 import { put, stored } from '../stored/store';
 import { inTurn, keepRecord, readKeptRecord } from './kept-records';
 
-async function review(favourite: Favourite, record: MedicineRecord | null, meta: CatalogueMeta): Promise<void> {
+export async function reviewFavourite(
+  favourite: Favourite,
+  record: MedicineRecord | null,
+  meta: CatalogueMeta,
+): Promise<void> {
   const { medicineId, seenHash, latestHash, vanished } = favourite;
   if (!record) {
     if (!vanished) await put('favourite', medicineId, afterVanishing(favourite, meta.version));
@@ -40,7 +44,7 @@ export const reviewFavourites = (
     for (const favourite of stored().favourite.values()) {
       // One record that cannot be read must not hold back the other favourites' badges.
       await recordOf(favourite.medicineId)
-        .then((record) => review(favourite, record, meta))
+        .then((record) => reviewFavourite(favourite, record, meta))
         .catch((error: unknown) => faults.push(error));
     }
     if (faults.length > 0) throw faults[0];

@@ -1,9 +1,9 @@
-import { countText, joined, type AtcvetNode, type AtcvetTree } from '@vdr/catalogue';
+import { countText, type AtcvetNode, type AtcvetTree } from '@vdr/catalogue';
 import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useAtcvetTree } from '@/data/catalogue/queries';
-import { commonMessages, tabNames } from '@/messages/common';
+import { tabNames } from '@/messages/common';
 import { atcvetMessages, medicinesText } from '@/messages/search';
 
 import { Button } from '../kit/button';
@@ -14,6 +14,7 @@ import { Text } from '../kit/text';
 import { Unread } from '../shell/problems';
 import { go } from '../shell/routes';
 import { Screen } from '../shell/screen';
+import { useCramped } from '../theme/theme';
 
 const INDENT = 12;
 
@@ -33,31 +34,37 @@ function linesUnder(tree: AtcvetTree, open: ReadonlySet<string>, code: string | 
 }
 
 function NodeRow({ node, expanded, onPress }: { node: AtcvetNode; expanded: boolean; onPress: () => void }) {
+  const cramped = useCramped();
   const label = node.label !== node.code && node.label;
   return (
     <Pressable
       role="button"
-      aria-label={commonMessages.withCount(joined([node.code, label], ' '), medicinesText(node.count))}
+      accessibilityHint={medicinesText(node.count)}
       aria-expanded={node.hasChildren ? expanded : undefined}
       onPress={onPress}
-      className="min-h-12 flex-row items-center gap-2 py-2 pl-3 pr-4 active:opacity-60"
+      className="min-h-12 justify-center py-2 pl-3 pr-4 active:opacity-60"
     >
-      <Icon icon={node.hasChildren ? (expanded ? ChevronDown : ChevronRight) : Pill} size={18} />
-      <View className="min-w-0 flex-1">
-        <Text variant="figure" colour={node.count > 0 ? 'brand' : 'muted'}>
+      <View className="flex-row items-center gap-2">
+        <Icon icon={node.hasChildren ? (expanded ? ChevronDown : ChevronRight) : Pill} size={16} />
+        <Text variant="figure" colour={node.count > 0 ? 'brand' : 'muted'} className="min-w-0 flex-1">
           {node.code}
         </Text>
-        {label ? <Text variant="small">{label}</Text> : null}
+        <Text variant="figureSmall" colour="muted">
+          {countText(node.count)}
+        </Text>
       </View>
-      <Text variant="figureSmall" colour="muted">
-        {countText(node.count)}
-      </Text>
+      {label ? (
+        <Text variant="small" className={cramped ? '' : 'pl-6'}>
+          {label}
+        </Text>
+      ) : null}
     </Pressable>
   );
 }
 
 function Tree({ tree }: { tree: AtcvetTree }) {
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set());
+  const indent = useCramped() ? INDENT / 3 : INDENT;
   const lines = useMemo(() => linesUnder(tree, open), [tree, open]);
 
   function press({ code, hasChildren }: AtcvetNode) {
@@ -73,7 +80,7 @@ function Tree({ tree }: { tree: AtcvetTree }) {
       keyExtractor={({ kind, node }) => `${kind}-${node.code}`}
       getItemType={({ kind }) => kind}
       renderItem={({ item: { kind, node, depth } }) => (
-        <View className="border-b border-divider bg-card" style={{ paddingLeft: depth * INDENT }}>
+        <View className="border-b border-divider bg-card" style={{ paddingLeft: depth * indent }}>
           {kind === 'node' ? (
             <NodeRow node={node} expanded={open.has(node.code)} onPress={() => press(node)} />
           ) : (

@@ -16,18 +16,17 @@ import { Wrap } from '../kit/chip';
 import { SectionLabel, Text } from '../kit/text';
 import { saving } from '../kit/toast';
 import { Page } from '../shell/screen';
-import { useCramped } from '../theme/use-cramped';
+
 import { CalculatorField } from './calculator-field';
 
 function Results({ results }: { results: Result[] | null }) {
-  const cramped = useCramped();
   return (
     <View aria-live="polite" className="gap-2 rounded-card bg-brand-tint p-3.5">
       <SectionLabel>{messages.result}</SectionLabel>
       {results?.map(({ label, value, unit }) => (
         <View key={`${label}|${unit}`} accessible>
           <Text variant="small">{label}</Text>
-          <Text variant={cramped ? 'figure' : 'figureLarge'} selectable>{`${value} ${unit}`}</Text>
+          <Text variant="figureLarge" selectable>{`${value} ${unit}`}</Text>
         </View>
       )) ?? <Text colour="muted">{messages.incomplete}</Text>}
       <Text variant="smallStrong" colour="brand">

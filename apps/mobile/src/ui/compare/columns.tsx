@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { compareMessages } from '@/messages/record';
 
 import { Text } from '../kit/text';
-import { useCramped } from '../theme/use-cramped';
+import { useCramped } from '../theme/theme';
 
 /** Side by side or, where large text leaves no room for two whole words, one under the other and numbered. */
 export function Columns({ cells }: { cells: ReactNode[] }) {

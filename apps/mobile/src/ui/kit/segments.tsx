@@ -1,8 +1,12 @@
 import { countText } from '@vdr/catalogue';
 import { Pressable, ScrollView } from 'react-native';
 
+import { useTextScale } from '../theme/system';
 import { haptics } from './haptics';
 import { Text } from './text';
+
+/** A longer label takes two lines, so that more segments are in view. */
+const LABEL_WIDTH = 102;
 
 interface Props<Key extends string> {
   label: string;
@@ -12,6 +16,7 @@ interface Props<Key extends string> {
 }
 
 export function Segments<Key extends string>({ label, segments, selected, onSelect }: Props<Key>) {
+  const textScale = useTextScale();
   return (
     <ScrollView
       horizontal
@@ -35,7 +40,12 @@ export function Segments<Key extends string>({ label, segments, selected, onSele
             }}
             className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 border-b-2 px-2 active:opacity-60 ${active ? 'border-brand' : 'border-transparent'}`}
           >
-            <Text variant="smallStrong" colour={active ? 'brand' : 'muted'}>
+            <Text
+              variant="smallStrong"
+              colour={active ? 'brand' : 'muted'}
+              className="text-center"
+              style={{ maxWidth: LABEL_WIDTH * textScale }}
+            >
               {segment.label}
             </Text>
             {segment.count ? (

@@ -1,5 +1,8 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { useCramped } from '../theme/theme';
+import { keepFiguresWhole } from './keep-whole';
+
 const VARIANTS = {
   display: 'font-heavy text-display',
   title: 'font-heavy text-title',
@@ -14,6 +17,19 @@ const VARIANTS = {
   figureLarge: 'font-figure-strong text-display',
   figure: 'font-figure-strong text-body',
   figureSmall: 'font-figure text-small',
+};
+
+const TIGHT = `${VARIANTS.strong} tracking-tight`;
+
+/** Text that is already very large needs its long words whole more than it needs bigger headings. */
+const CRAMPED_VARIANTS = {
+  ...VARIANTS,
+  display: VARIANTS.title,
+  title: TIGHT,
+  lead: TIGHT,
+  strong: TIGHT,
+  figureLarge: VARIANTS.figure,
+  label: VARIANTS.tiny,
 };
 
 const COLOURS = {
@@ -37,8 +53,14 @@ interface Props extends TextProps {
 }
 
 /** All text. It wraps and grows with the system's text size, and is never cut. */
-export function Text({ variant = 'body', colour = 'main', className = '', ...props }: Props) {
-  return <NativeText className={`max-w-full ${VARIANTS[variant]} ${COLOURS[colour]} ${className}`} {...props} />;
+export function Text({ variant = 'body', colour = 'main', className = '', children, ...props }: Props) {
+  const cramped = useCramped();
+  const type = (cramped ? CRAMPED_VARIANTS : VARIANTS)[variant];
+  return (
+    <NativeText className={`max-w-full ${type} ${COLOURS[colour]} ${className}`} {...props}>
+      {cramped && typeof children === 'string' ? keepFiguresWhole(children) : children}
+    </NativeText>
+  );
 }
 
 export function SectionLabel({ children }: { children: string }) {

@@ -10,6 +10,7 @@ import { Icon } from '../kit/icon';
 import { Trash } from '../kit/icons';
 import { Text } from '../kit/text';
 import { TouchArea } from '../kit/touch-area';
+import { useCramped } from '../theme/theme';
 
 /** How far a row must be dragged, so that scrolling does not delete. */
 const SWIPE_DISTANCE = 96;
@@ -30,11 +31,12 @@ const behindRow = () => (
 
 /** A row of Mis datos. A swipe deletes it, and so does its button. */
 export function EntryRow({ title, detail, tone, onOpen, onDelete, children }: PropsWithChildren<Props>) {
+  const cramped = useCramped();
   return (
     <View className="px-4 pt-2">
       <Swipeable renderRightActions={behindRow} rightThreshold={SWIPE_DISTANCE} onSwipeableOpen={onDelete}>
-        <Card tone={tone} className="flex-row items-start">
-          <View className="min-w-0 flex-1">
+        <Card tone={tone} className={cramped ? 'items-end' : 'flex-row items-start'}>
+          <View className={cramped ? 'self-stretch pr-2' : 'min-w-0 flex-1'}>
             <TouchArea onPress={onOpen}>
               <View className="gap-1 py-2.5 pl-3.5">
                 <Text variant="strong">{title}</Text>

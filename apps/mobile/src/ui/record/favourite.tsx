@@ -37,7 +37,7 @@ export function FavouriteToggle({ shown }: { shown: ShownRecord }) {
   const favourite = useFavourite(id);
 
   async function add() {
-    await addFavourite(shown, !shown.listed);
+    await addFavourite(shown);
     haptics.saved();
     showToast(messages.added);
   }

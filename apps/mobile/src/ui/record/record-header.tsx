@@ -22,7 +22,6 @@ import { Calculator, Columns2, ExternalLink, FileText, ScrollText } from '../kit
 import { opening } from '../kit/open-link';
 import { Text } from '../kit/text';
 import { go } from '../shell/routes';
-import { useCramped } from '../theme/use-cramped';
 
 const DOSE_CALCULATOR = 'dosis-por-peso';
 const DOCUMENTS = [
@@ -31,13 +30,12 @@ const DOCUMENTS = [
 ] as const;
 
 export function RecordHeader({ record, reading }: { record: MedicineRecord; reading: Reading }) {
-  const cramped = useCramped();
   const substances = [...new Set(record.composition.map(({ substance }) => substance))];
   const species = targetSpecies(record).map(({ name }) => name);
   return (
     <View className="gap-2.5 rounded-card bg-brand-tint p-3.5">
       <View className="gap-1">
-        <Text role="heading" aria-level={2} variant={cramped ? 'strong' : 'title'} selectable>
+        <Text role="heading" aria-level={2} variant="title" selectable>
           {record.name}
         </Text>
         <Text variant="small" colour="muted">
@@ -69,17 +67,12 @@ export function RecordActions({ record, listed }: { record: MedicineRecord; list
     <Wrap className="gap-2">
       {DOCUMENTS.map(({ docType, icon }) => {
         const name = recordWords.documents[docType];
-        const missing = documentUrl(record, docType) === null;
-        const label = missing ? messages.missingDocument(name) : name;
-        return (
-          <Button
-            key={docType}
-            {...half}
-            icon={icon}
-            label={label}
-            disabled={missing}
-            onPress={() => go.document(record.id, docType)}
-          />
+        return documentUrl(record, docType) === null ? (
+          <Text key={docType} variant="small" colour="muted" className="min-w-[45%] grow py-2 text-center">
+            {messages.missingDocument(name)}
+          </Text>
+        ) : (
+          <Button key={docType} {...half} icon={icon} label={name} onPress={() => go.document(record.id, docType)} />
         );
       })}
       {listed && (

@@ -30,8 +30,6 @@ import { SameSubstances } from './same-substances';
 import { QuoteCard, SectionBody } from './section-body';
 import { WithdrawalTable } from './withdrawal-table';
 
-const JUMP_MARGIN = 12;
-
 type Anchors = Map<string, ViewInstance | null>;
 
 function Anchored({ title, anchors, children }: PropsWithChildren<{ title: string; anchors: Anchors }>) {
@@ -67,8 +65,7 @@ export function RecordPage({ shown, searched, nationalCode }: Props) {
   const content = useRef<ViewInstance>(null);
   const [anchors] = useState<Anchors>(() => new Map());
   function jumpTo(title: string) {
-    if (content.current)
-      anchors.get(title)?.measureLayout(content.current, (_x, y) => page.current?.scrollTo({ y: y + JUMP_MARGIN }));
+    if (content.current) anchors.get(title)?.measureLayout(content.current, (_x, y) => page.current?.scrollTo({ y }));
   }
 
   return (

@@ -2,6 +2,7 @@ import type { WithdrawalRowView, WithdrawalValueView } from '@vdr/catalogue';
 import { View } from 'react-native';
 
 import { Card } from '../kit/card';
+import { Wrap } from '../kit/chip';
 import { Text } from '../kit/text';
 
 const LOOKS = {
@@ -15,9 +16,12 @@ const LOOKS = {
 export function WithdrawalValue({ value }: { value: WithdrawalValueView }) {
   return (
     <View className="max-w-full">
-      <Text {...LOOKS[value.state]} selectable>
-        {value.text}
-      </Text>
+      <Wrap className="">
+        <Text {...LOOKS[value.state]} selectable>
+          {value.text}
+        </Text>
+        {value.inDays ? <Text variant="figureSmall">{` ${value.inDays}`}</Text> : null}
+      </Wrap>
       {value.use ? (
         <Text variant="smallStrong" colour="muted">
           {value.use}

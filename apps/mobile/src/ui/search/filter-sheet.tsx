@@ -51,9 +51,10 @@ function Options<Value>({ options, labelOf, value, onChange }: ChoiceProps<Value
 /** For the hundred or so forms and routes: a few at a time, narrowed by typing. */
 function LongChoice({ label, options, value, onChange }: { label: string } & Omit<ChoiceProps<string>, 'labelOf'>) {
   const [typed, setTyped] = useState('');
+  const [limit, setLimit] = useState(OPTIONS_SHOWN);
   const words = fold(typed).split(' ');
   const matching = options.filter((option) => words.every((word) => fold(option).includes(word)));
-  const first = matching.sort((a, b) => a.length - b.length).slice(0, OPTIONS_SHOWN);
+  const first = matching.slice(0, limit);
   const shown = value === undefined || first.includes(value) ? first : [value, ...first];
   return (
     <View className="gap-1">
@@ -67,9 +68,12 @@ function LongChoice({ label, options, value, onChange }: { label: string } & Omi
       />
       <Options options={shown} labelOf={sentenceCase} value={value} onChange={onChange} />
       {matching.length > first.length && (
-        <Text variant="small" colour="muted">
-          {messages.moreOptions(matching.length - first.length)}
-        </Text>
+        <Button
+          kind="link"
+          className="-ml-2 self-start"
+          label={messages.moreOptions(matching.length - first.length)}
+          onPress={() => setLimit(Infinity)}
+        />
       )}
     </View>
   );

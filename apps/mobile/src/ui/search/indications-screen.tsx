@@ -1,5 +1,5 @@
 import { joined, recordWords, type IndicationIndex, type SearchIndex, type SpeciesChoice } from '@vdr/catalogue';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useIndications } from '@/data/catalogue/queries';
@@ -18,6 +18,7 @@ import { Screen } from '../shell/screen';
 import { MedicineList } from './medicine-list';
 import { SearchOutcome } from './search-outcome';
 import { SpeciesRow } from './species-row';
+import { useReveal } from './use-reveal';
 
 const setQuery = (query: string) => useIndicationSearch.setState({ query });
 const chooseSpecies = (species?: SpeciesChoice) => useIndicationSearch.setState({ species });
@@ -31,9 +32,10 @@ interface Props {
 }
 
 const Results = memo(function Results({ index, indications, query, species }: Props) {
-  const result = indications.search(query, species);
+  const result = useMemo(() => indications.search(query, species), [indications, query, species]);
+  const reveal = useReveal(result, () => indications.search(query));
   const matchOf = (row: number) =>
-    result
+    (reveal.unfiltered && reveal.isOutside(row) ? reveal.unfiltered : result)
       .matched(row)
       .map((match) => joined([match.species?.name ?? recordWords.everySpecies, match.term], ': '))
       .join('\n');
@@ -47,12 +49,25 @@ const Results = memo(function Results({ index, indications, query, species }: Pr
       {query.trim() === '' ? (
         <StateView icon={Stethoscope} title={messages.promptTitle} reason={messages.promptReason} />
       ) : (
-        <SearchOutcome result={result} onSuggestion={setQuery} onClearFilters={species && (() => chooseSpecies())} />
+        <SearchOutcome
+          result={result}
+          reveal={reveal}
+          onSuggestion={setQuery}
+          onClearFilters={species && (() => chooseSpecies())}
+        />
       )}
     </>
   );
   return (
-    <MedicineList index={index} rows={result.rows} onOpen={open} header={header} matchOf={matchOf} topKey={query} />
+    <MedicineList
+      index={index}
+      rows={reveal.rows}
+      isOutside={reveal.isOutside}
+      onOpen={open}
+      header={header}
+      matchOf={matchOf}
+      topKey={query}
+    />
   );
 });
 

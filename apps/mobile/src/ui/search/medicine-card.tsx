@@ -1,12 +1,12 @@
 import { joined, recordWords, sentenceCase, type MedicineRow } from '@vdr/catalogue';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { compareMessages } from '@/messages/record';
 import { searchMessages } from '@/messages/search';
 
 import { addToComparison } from '../compare/add-to-comparison';
 import { Card } from '../kit/card';
+import { Wrap } from '../kit/chip';
 import { Icon } from '../kit/icon';
 import { Text } from '../kit/text';
 import { TouchArea } from '../kit/touch-area';
@@ -19,14 +19,15 @@ interface Props {
   onOpen: (id: string) => void;
   /** Why it is among the results, where its name does not say. */
   match?: string;
+  outsideFilters?: boolean;
 }
 
 /** The name is never cut: what tells two products apart, such as the weight band, comes last in it. */
-export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match }: Props) {
+export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match, outsideFilters }: Props) {
   const { id, name, registrationNumber, holder, forms, substances, species, status, marketed } = medicine;
   const withdrawn = status !== 'authorised';
   const compare = () => addToComparison(id);
-  const origin = joined([...forms.map(sentenceCase), holder]);
+  const origin = joined([!marketed && !withdrawn && recordWords.marketed(false), ...forms.map(sentenceCase), holder]);
   return (
     <TouchArea
       onPress={() => onOpen(id)}
@@ -38,6 +39,11 @@ export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match
       <Card tone={withdrawn ? 'danger' : null} className="gap-1 px-3.5 py-2.5">
         <Text variant="strong">{name}</Text>
         {withdrawn && <Text variant="label">{recordWords.status[status]}</Text>}
+        {outsideFilters && (
+          <Text variant="label" colour="muted">
+            {searchMessages.outsideFilters}
+          </Text>
+        )}
         {match ? <Text colour="brand">{match}</Text> : null}
         {substances.length > 0 && <Text variant="small">{substances.join(' + ')}</Text>}
         {origin ? (
@@ -45,19 +51,17 @@ export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match
             {origin}
           </Text>
         ) : null}
-        {species.length > 0 && (
-          <View className="flex-row flex-wrap items-center gap-x-1">
-            {[...new Set(species.map(speciesIcon))].map((icon, i) => (
-              <Icon key={i} icon={icon} colour="brand" size={17} />
-            ))}
-            <Text variant="small" colour="muted">
-              {species.map((each) => each.name).join(', ')}
-            </Text>
-          </View>
-        )}
-        <Text variant="figureSmall" colour="muted">
-          {joined([registrationNumber, !marketed && !withdrawn && recordWords.marketed(false)])}
-        </Text>
+        <Wrap className="gap-x-1">
+          {[...new Set(species.map(speciesIcon))].map((icon, i) => (
+            <Icon key={i} icon={icon} colour="brand" size={17} />
+          ))}
+          <Text variant="small" colour="muted" className="grow pr-2">
+            {species.map((each) => each.name).join(', ')}
+          </Text>
+          <Text variant="figureSmall" colour="muted">
+            {registrationNumber}
+          </Text>
+        </Wrap>
       </Card>
     </TouchArea>
   );

@@ -14,11 +14,12 @@ interface Props {
   /** Letter dividers, for rows in alphabetical order. */
   lettered?: boolean;
   matchOf?: (row: number) => string;
+  isOutside?: (row: number) => boolean;
   /** The list returns to its top when this changes. */
   topKey?: unknown;
 }
 
-export function MedicineList({ index, rows, onOpen, header, lettered = false, matchOf, topKey }: Props) {
+export function MedicineList({ index, rows, onOpen, header, lettered = false, matchOf, isOutside, topKey }: Props) {
   function letterAt(position: number): string | null {
     const [before, letter] = [rows[position - 1], rows[position]].map((row) =>
       row === undefined ? null : index.initial(row),
@@ -40,7 +41,12 @@ export function MedicineList({ index, rows, onOpen, header, lettered = false, ma
                 {letter}
               </Text>
             ) : null}
-            <MedicineCard medicine={index.row(row)} onOpen={onOpen} match={matchOf?.(row)} />
+            <MedicineCard
+              medicine={index.row(row)}
+              onOpen={onOpen}
+              match={matchOf?.(row)}
+              outsideFilters={isOutside?.(row)}
+            />
           </View>
         );
       }}

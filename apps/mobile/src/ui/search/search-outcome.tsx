@@ -10,9 +10,11 @@ import { SearchX } from '../kit/icons';
 import { StateView } from '../kit/states';
 import { Text } from '../kit/text';
 import { ListLabel } from './medicine-list';
+import type { Reveal } from './use-reveal';
 
 interface Props {
   result: SearchResult;
+  reveal?: Reveal<SearchResult>;
   /** Nothing is typed, so the list is the catalogue itself. */
   browsing?: boolean;
   onSuggestion: (query: string) => void;
@@ -22,13 +24,15 @@ interface Props {
   narrowMode?: { name: string; onWiden: () => void };
 }
 
-function NoResults({ result, onClearFilters, narrowMode }: Props) {
+function NoResults({ result, browsing, onClearFilters, narrowMode }: Props) {
+  // The way out is then the button above, which keeps the chosen species for the record's warnings.
+  const hasHidden = result.hiddenByFilters > 0 && !browsing;
   const way = result.refusal
     ? { reason: messages.refusals[result.refusal] }
     : onClearFilters
       ? {
           reason: messages.tryWithoutFilters,
-          action: result.hiddenByFilters > 0 ? undefined : { label: filterMessages.clear, onPress: onClearFilters },
+          action: hasHidden ? undefined : { label: filterMessages.clear, onPress: onClearFilters },
         }
       : narrowMode
         ? {
@@ -41,8 +45,9 @@ function NoResults({ result, onClearFilters, narrowMode }: Props) {
 
 /** What stands between the filters and the first card: suggestions, hidden matches, and the count or why there is none. */
 export function SearchOutcome(props: Props) {
-  const { result, browsing = false, onSuggestion, onClearFilters } = props;
-  const { rows, suggestions, hiddenByFilters } = result;
+  const { result, reveal, browsing = false, onSuggestion } = props;
+  const { suggestions, hiddenByFilters } = result;
+  const { rows } = reveal ?? result;
   return (
     <>
       {suggestions.length > 0 && (
@@ -53,11 +58,17 @@ export function SearchOutcome(props: Props) {
           ))}
         </Wrap>
       )}
-      {hiddenByFilters > 0 && onClearFilters && (!browsing || rows.length === 0) && (
+      {hiddenByFilters > 0 && reveal && !browsing && (
         <View className="px-4 pt-1">
           <Card className="flex-row flex-wrap items-center justify-between py-0.5 pl-3.5 pr-1">
-            <Text variant="small">{messages.hidden(hiddenByFilters)}</Text>
-            <Button kind="link" label={messages.showHidden(hiddenByFilters)} onPress={onClearFilters} />
+            <Text variant="small">
+              {reveal.unfiltered ? messages.revealed(hiddenByFilters) : messages.hidden(hiddenByFilters)}
+            </Text>
+            <Button
+              kind="link"
+              label={reveal.unfiltered ? messages.hideAgain : messages.showHidden(hiddenByFilters)}
+              onPress={reveal.toggle}
+            />
           </Card>
         </View>
       )}

@@ -1,10 +1,10 @@
-import { SEARCH_MODES, type SpeciesChoice } from '@vdr/catalogue';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { SEARCH_MODES, type SearchMode, type SearchResult, type SpeciesChoice } from '@vdr/catalogue';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useCatalogue } from '@/data/catalogue/state';
 import { rememberSearch } from '@/data/history';
-import { changeFilters, clearFilters, useSearch } from '@/data/search-state';
+import { changeFilters, clearFilters, useSearch, type Search } from '@/data/search-state';
 import { tabNames } from '@/messages/common';
 import { filterMessages, searchMessages as messages } from '@/messages/search';
 
@@ -21,9 +21,11 @@ import { FilterSheet } from './filter-sheet';
 import { MedicineList } from './medicine-list';
 import { SearchOutcome } from './search-outcome';
 import { SpeciesRow } from './species-row';
+import { useReveal } from './use-reveal';
 
 const MODES = SEARCH_MODES.map((key) => ({ key, label: messages.modes[key] }));
 const setQuery = (query: string) => useSearch.setState({ query });
+const setMode = (mode: SearchMode) => useSearch.setState({ mode });
 const chooseSpecies = (species: SpeciesChoice | undefined) => changeFilters({ species });
 
 function remember() {
@@ -51,6 +53,61 @@ function SearchBar({ onFilters }: { onFilters: () => void }) {
   );
 }
 
+const Results = memo(function Results({ search, result }: { search: Search; result: SearchResult }) {
+  const { index } = useCatalogue();
+  const { query, mode, filters } = search;
+  const reveal = useReveal(result, () => index.search(query, mode));
+  const browsing = query.trim() === '';
+  const active = activeFilters(filters);
+  const { nationalCode } = reveal.unfiltered ?? result;
+  const open = useCallback(
+    (id: string) => {
+      remember();
+      go.record(id, { species: filters.species, nationalCode });
+    },
+    [filters.species, nationalCode],
+  );
+
+  const header = (
+    <>
+      <Segments label={messages.modesLabel} segments={MODES} selected={mode} onSelect={setMode} />
+      <View className="pt-1">
+        <SpeciesRow table={index.species} chosen={filters.species} onChoose={chooseSpecies} />
+      </View>
+      <Wrap className="gap-x-2 px-4">
+        {active.map(({ key, label }) => (
+          <Chip
+            key={key}
+            icon={X}
+            label={label}
+            accessibleLabel={filterMessages.remove(label)}
+            onPress={() => changeFilters({ [key]: undefined })}
+          />
+        ))}
+      </Wrap>
+      <SearchOutcome
+        result={result}
+        reveal={reveal}
+        browsing={browsing}
+        onSuggestion={setQuery}
+        onClearFilters={active.length > 0 ? clearFilters : undefined}
+        narrowMode={mode === 'all' ? undefined : { name: messages.modes[mode], onWiden: () => setMode('all') }}
+      />
+    </>
+  );
+  return (
+    <MedicineList
+      index={index}
+      rows={reveal.rows}
+      isOutside={reveal.isOutside}
+      onOpen={open}
+      header={header}
+      lettered={browsing}
+      topKey={search}
+    />
+  );
+});
+
 export function SearchScreen() {
   const { index } = useCatalogue();
   // The letter appears at once; the cards follow as fast as the phone can draw them.
@@ -58,70 +115,15 @@ export function SearchScreen() {
   const result = useMemo(() => index.search(search.query, search.mode, search.filters), [index, search]);
   const [sheetOpen, setSheetOpen] = useState(false);
 
-  const list = useMemo(() => {
-    const { query, mode, filters } = search;
-    const browsing = query.trim() === '';
-    const active = activeFilters(filters);
-    const open = (id: string) => {
-      remember();
-      go.record(id, { species: filters.species, nationalCode: result.nationalCode });
-    };
-    const header = (
-      <>
-        <Segments
-          label={messages.modesLabel}
-          segments={MODES}
-          selected={mode}
-          onSelect={(key) => useSearch.setState({ mode: key })}
-        />
-        <View className="pt-1">
-          <SpeciesRow table={index.species} chosen={filters.species} onChoose={chooseSpecies} />
-        </View>
-        <Wrap className="gap-x-2 px-4">
-          {active.map(({ key, label }) => (
-            <Chip
-              key={key}
-              icon={X}
-              label={label}
-              accessibleLabel={filterMessages.remove(label)}
-              onPress={() => changeFilters({ [key]: undefined })}
-            />
-          ))}
-        </Wrap>
-        <SearchOutcome
-          result={result}
-          browsing={browsing}
-          onSuggestion={setQuery}
-          onClearFilters={active.length > 0 ? clearFilters : undefined}
-          narrowMode={
-            mode === 'all'
-              ? undefined
-              : { name: messages.modes[mode], onWiden: () => useSearch.setState({ mode: 'all' }) }
-          }
-        />
-      </>
-    );
-    return (
-      <MedicineList
-        index={index}
-        rows={result.rows}
-        onOpen={open}
-        header={header}
-        lettered={browsing}
-        topKey={search}
-      />
-    );
-  }, [index, search, result]);
+  function openSheet() {
+    Keyboard.dismiss();
+    setSheetOpen(true);
+  }
 
   return (
     <Screen title={tabNames.search} kind="tab">
-      <SearchBar
-        onFilters={() => {
-          Keyboard.dismiss();
-          setSheetOpen(true);
-        }}
-      />
-      {list}
+      <SearchBar onFilters={openSheet} />
+      <Results search={search} result={result} />
       {sheetOpen && <FilterSheet index={index} count={result.rows.length} onClosed={() => setSheetOpen(false)} />}
     </Screen>
   );

@@ -22,6 +22,7 @@ import { LegalNotices } from '../shell/welcome';
 import { LegalLinks } from '../subscription/legal-links';
 import { SubscriptionSettings } from './subscription-settings';
 
+const SHORT_VERSION = 12;
 const THEMES = ['system', 'light', 'dark'] as const;
 
 function ThemeSettings() {
@@ -56,7 +57,7 @@ function CatalogueSettings() {
       <Card>
         {meta ? (
           <Wrap className="gap-x-6 gap-y-2">
-            <Fact label={messages.version} value={meta.version} />
+            <Fact label={messages.version} value={meta.version.slice(0, SHORT_VERSION)} />
             <Fact label={messages.dataDate} value={dateText(meta.checkedAt)} />
             <Fact
               label={messages.contents}

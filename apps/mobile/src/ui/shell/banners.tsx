@@ -10,7 +10,7 @@ import { commonMessages, problemMessages } from '@/messages/common';
 import { IconButton } from '../kit/button';
 import { X } from '../kit/icons';
 import { Text } from '../kit/text';
-import { useCramped } from '../theme/use-cramped';
+import { useCramped } from '../theme/theme';
 
 const useUnreadableTold = create(() => false);
 

@@ -23,8 +23,8 @@ export function speciesFrom({ especie, categoria }: RecordParams, { species }: S
 
 /** Closes whatever is stacked over the tabs, and shows one of them. */
 export function showTab(href: Href): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }
 
 export const go = {

@@ -13,7 +13,6 @@ import { ArrowLeft, Columns2, Settings, X } from '../kit/icons';
 import { Text } from '../kit/text';
 import { Toaster } from '../kit/toast';
 import { usePalette } from '../theme/theme';
-import { useCramped } from '../theme/use-cramped';
 import { Banners } from './banners';
 import { go } from './routes';
 
@@ -47,13 +46,7 @@ function Header({ title, kind, actions }: Props) {
         {kind === 'detail' && (
           <IconButton label={commonMessages.back} icon={ArrowLeft} colour="on-bar" onPress={go.back} />
         )}
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={useCramped() ? 'strong' : 'lead'}
-          colour="on-bar"
-          className="min-w-0 flex-1"
-        >
+        <Text role="heading" aria-level={1} variant="lead" colour="on-bar" className="min-w-0 flex-1">
           {title}
         </Text>
         {actions}

@@ -12,7 +12,7 @@ import { Icon } from '../kit/icon';
 import { Calculator, FolderHeart, Network, Search, Stethoscope } from '../kit/icons';
 import { Text } from '../kit/text';
 import { useTextScale } from '../theme/system';
-import { useCramped } from '../theme/use-cramped';
+import { useCramped } from '../theme/theme';
 import { showTab } from './routes';
 
 const MY_DATA = '/mis-datos';
@@ -65,12 +65,12 @@ export function TabBar() {
             aria-selected={selected}
             aria-label={count > 0 ? commonMessages.withCount(label, favouriteMessages.withChanges(count)) : label}
             onPress={() => showTab(path)}
-            className={`min-h-11 min-w-11 grow items-center justify-center gap-0.5 border-t-[3px] py-1.5 active:opacity-60 ${fitsEqually ? 'basis-0' : 'px-0.5'} ${selected ? 'border-on-bar' : 'border-transparent'} ${cramped ? 'flex-row' : ''}`}
+            className={`min-h-11 min-w-11 grow items-center justify-center gap-0.5 py-1.5 active:opacity-60 ${fitsEqually ? 'basis-0' : 'px-0.5'} ${cramped ? 'flex-row' : ''} ${cramped && selected ? 'bg-bar-active' : ''}`}
           >
             {!cramped && (
-              <View>
+              <View className={`rounded-full px-3 py-0.5 ${selected ? 'bg-bar-active' : ''}`}>
                 <Icon icon={icon} colour={colour} size={22} />
-                {count > 0 && <Badge count={count} className="absolute -top-1 left-4" />}
+                {count > 0 && <Badge count={count} className="absolute -top-1 left-8" />}
               </View>
             )}
             <Text variant="tiny" colour={colour}>

@@ -17,6 +17,7 @@ const light = {
   error: '#991B1B',
   bar: '#1F5E4A',
   'bar-deep': '#1A5240',
+  'bar-active': '#37755F',
   'on-bar': '#FFFFFF',
   'on-bar-muted': '#C4DACF',
 };
@@ -39,6 +40,7 @@ const dark: Record<Colour, string> = {
   error: '#F87171',
   bar: '#14211C',
   'bar-deep': '#14211C',
+  'bar-active': '#25463A',
   'on-bar': '#E2ECE7',
   'on-bar-muted': '#93A59D',
 };
