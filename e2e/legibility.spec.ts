@@ -1,0 +1,121 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { scaleText } from '../scripts/browser.ts';
+import { expect, test, tour } from './fixtures.ts';
+
+/** Runs in the page. What a vet would find cut, run together or too small to tap on the screen in view. */
+function layoutFaults() {
+  const root = document.querySelector('[role=dialog]') ?? document.body;
+  const faults = [];
+  const isShown = (element) =>
+    element.checkVisibility({ visibilityProperty: true, opacityProperty: true }) &&
+    !element.closest('[aria-hidden=true]');
+  const ancestors = (element) => (element ? [element, ...ancestors(element.parentElement)] : []);
+  const scrolls = (element, axis) => /auto|scroll/.test(getComputedStyle(element)[axis]);
+  const rectsOf = (node, start = 0, end = node.length) => {
+    const range = new Range();
+    range.setStart(node, start);
+    range.setEnd(node, end);
+    return [...range.getClientRects()].filter(({ width }) => width > 1);
+  };
+
+  const lines = [];
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    const text = node.data.trim();
+    if (!text || !isShown(node.parentElement)) continue;
+    const chain = ancestors(node.parentElement);
+    const scroller = chain.findIndex((element) => scrolls(element, 'overflowX') || scrolls(element, 'overflowY'));
+    const inner = scroller < 0 ? chain : chain.slice(0, scroller);
+    const sideways = chain.some((element) => scrolls(element, 'overflowX'));
+    const rects = rectsOf(node);
+    for (const rect of rects) {
+      const cuts = (element) => {
+        const box = element.getBoundingClientRect();
+        return (
+          getComputedStyle(element).overflow === 'hidden' &&
+          (rect.right > box.right + 1 || rect.bottom > box.bottom + 2)
+        );
+      };
+      if ((!sideways && (rect.right > innerWidth + 1 || rect.left < -1)) || inner.some(cuts))
+        faults.push(`clipped: ${text}`);
+      lines.push({ rect, text, node, layer: chain[scroller] });
+    }
+    // A tab's label, a figure with its unit, and any word short enough to fit a line.
+    const units = node.parentElement.closest('[aria-label=Secciones]')
+      ? /.+/g
+      : /[\d,]+ (días?|horas|mg\/ml|mg|ml)\b|(?<!\p{L})\p{L}{2,14}(?!\p{L})/gu;
+    for (const { 0: unit, index } of node.data.matchAll(units)) {
+      if (new Set(rectsOf(node, index, index + unit.length).map(({ top }) => Math.round(top))).size > 1)
+        faults.push(`broken: ${unit}`);
+    }
+  }
+
+  for (const [i, a] of lines.entries()) {
+    for (const b of lines.slice(i + 1)) {
+      const across = Math.min(a.rect.right, b.rect.right) - Math.max(a.rect.left, b.rect.left);
+      const down = Math.min(a.rect.bottom, b.rect.bottom) - Math.max(a.rect.top, b.rect.top);
+      if (a.node !== b.node && a.layer === b.layer && across > 2 && down > a.rect.height / 4)
+        faults.push(`overlap: ${a.text} / ${b.text}`);
+    }
+  }
+
+  for (const control of [
+    ...root.querySelectorAll('[role=button], [role=tab], [role=switch], [role=radio], input, textarea'),
+  ].filter(isShown)) {
+    const { width, height } = control.getBoundingClientRect();
+    if (width < 43.5 || height < 43.5) faults.push(`small target: ${control.ariaLabel ?? control.textContent}`);
+  }
+  return [...new Set(faults)];
+}
+
+test('the layout check sees each kind of fault', async ({ page }) => {
+  await page.setContent(`
+    <div style="width: 30px; overflow: hidden; white-space: nowrap">Calculadoras</div>
+    <div style="width: 30px">120 días</div>
+    <div>uno<span style="position: absolute; left: 10px">dos</span></div>
+    <div role="button" style="width: 20px">x</div>`);
+  expect(await page.evaluate(layoutFaults)).toEqual([
+    'clipped: Calculadoras',
+    'broken: 120 días',
+    'overlap: uno / dos',
+    'small target: x',
+  ]);
+});
+
+for (const width of [320, 390]) {
+  for (const colorScheme of ['light', 'dark']) {
+    test.describe(() => {
+      test.use({ viewport: { width, height: width === 320 ? 640 : 844 }, colorScheme });
+
+      test(`acceptance 11: every screen at ${width} px, ${colorScheme}, with text at 200%`, async ({
+        page,
+        ownDemo,
+      }) => {
+        test.setTimeout(300_000);
+        await scaleText(page, 2);
+        const faults = [];
+        await tour(page, ownDemo, async (screen) => {
+          await page.waitForTimeout(200);
+          const found = await page.evaluate(layoutFaults);
+          // Colours and roles do not depend on the width.
+          const { violations = [] } =
+            width === 390
+              ? await new AxeBuilder({ page })
+                  .setLegacyMode()
+                  .options({ resultTypes: ['violations'] })
+                  .analyze()
+              : {};
+          const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+          found.push(...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`));
+          faults.push(...found.map((fault) => `${screen} · ${fault}`));
+        });
+        expect(faults).toEqual([]);
+        await expect(page.getByRole('button', { name: 'Actualizar ahora' }).getByText('Actualizar')).toHaveCSS(
+          'font-size',
+          '30px',
+        );
+      });
+    });
+  }
+}

@@ -1,0 +1,70 @@
+import { button, cards, expect, search, shown, openTab, test, touch } from './fixtures.ts';
+
+test('results follow each letter, and the field keeps its focus', async ({ app }) => {
+  await app.getByRole('searchbox').pressSequentially('masti');
+  await expect(cards(app).first()).toContainText('MASTIDEMO');
+  await expect(app.getByRole('searchbox')).toBeFocused();
+});
+
+test('a finger scrolls the list without opening a card, and the keyboard opens one', async ({ app }) => {
+  await touch(app, cards(app).nth(2), { dy: -400 });
+  await expect(shown(app, 'Catálogo')).not.toBeInViewport();
+  await search(app, '99002 ESP');
+  await expect(cards(app)).toHaveCount(1);
+  await cards(app).press('Enter');
+  await expect(button(app, 'Calcular dosis')).toBeVisible();
+});
+
+test('a typo is offered, never swapped in', async ({ app }) => {
+  await search(app, 'meloxican');
+  await expect(shown(app, 'Sin resultados')).toBeVisible();
+  await button(app, 'meloxicam').click();
+  await expect(cards(app).first()).toContainText('MELOXIDEMO');
+});
+
+test("with Gatos chosen, a dog's pipette is one tap away and opens with its warnings", async ({ app }) => {
+  await button(app, 'Gatos').click();
+  await search(app, 'permetrina');
+  await expect(shown(app, 'Los filtros ocultan 1 medicamento.')).toBeVisible();
+  await button(app, 'Mostrarlo').click();
+  await expect(cards(app)).toContainText('(> 10 kg ≤ 25 kg)Fuera de los filtros');
+  await cards(app).click();
+  await expect(shown(app, 'No usar en Gatos')).toBeInViewport();
+  await expect(shown(app, 'Gatos: no es especie de destino')).toBeInViewport();
+});
+
+test("a record starts from the search's species", async ({ app }) => {
+  await button(app, 'Ovino').click();
+  await search(app, '99001 ESP');
+  await app.getByRole('button', { name: '99001 ESP' }).click();
+  await expect(app.getByRole('heading', { level: 3 })).toHaveText(['Ovino']);
+  await button(app, 'Todas').click();
+  await expect(app.getByRole('heading', { level: 3 })).toHaveText(['Bovino', 'Ovino', 'Porcino']);
+});
+
+test('the sheet filters, and each filter stays in view until it is removed', async ({ app }) => {
+  await button(app, 'Filtros avanzados').click();
+  await app.getByLabel('Código ATCvet').fill('qj 51');
+  await button(app, 'Con receta').click();
+  await app.getByLabel('Forma farmacéutica').fill('pomada');
+  await button(app, 'Pomada intramamaria').click();
+  await button(app, 'Ver 1 medicamento').click();
+  await expect(cards(app)).toHaveText([/^SECADEMO/]);
+  await button(app, 'Quitar el filtro Pomada intramamaria').click();
+  await expect(cards(app)).toHaveCount(2);
+});
+
+test('a submitted search is in Historial, and runs again from there', async ({ app }) => {
+  await search(app, 'secademo');
+  await app.getByRole('searchbox').press('Enter');
+  await button(app, 'Borrar el texto').click();
+  await openTab(app, 'Mis datos');
+  await openTab(app, 'Historial');
+  await app.getByRole('button', { name: /^«secademo»/ }).click();
+  await expect(cards(app)).toHaveText([/^SECADEMO/]);
+});
+
+test('a query past the limit is refused with the reason', async ({ app }) => {
+  await search(app, 'a'.repeat(100_000));
+  await expect(shown(app, 'más de 200 caracteres')).toBeVisible();
+});

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions, PHONE } from './scripts/browser.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { ...PHONE, launchOptions: launchOptions() },
+});
