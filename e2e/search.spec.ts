@@ -15,6 +15,20 @@ test('a finger scrolls the list without opening a card, and the keyboard opens o
   await expect(button(app, 'Calcular dosis')).toBeVisible();
 });
 
+test('a covered list draws no more rows, and is where it was on return', async ({ app }) => {
+  const drawn = () => app.getByRole('button', { name: /DEMO.*(ESP|IP)$/, includeHidden: true }).count();
+  await cards(app).nth(1).hover();
+  await app.mouse.wheel(0, 1500);
+  await expect(shown(app, 'Catálogo')).not.toBeInViewport();
+  await button(app, 'Ajustes').click();
+  await expect(button(app, 'Actualizar ahora')).toBeVisible();
+  await app.waitForTimeout(500);
+  expect(await drawn()).toBeLessThan(20);
+  await button(app, 'Cerrar').click();
+  await expect(app.getByRole('searchbox')).toBeVisible();
+  await expect(shown(app, 'Catálogo')).not.toBeInViewport();
+});
+
 test('a typo is offered, never swapped in', async ({ app }) => {
   await search(app, 'meloxican');
   await expect(shown(app, 'Sin resultados')).toBeVisible();

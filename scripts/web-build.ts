@@ -1,16 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import {
-  copyFileSync,
-  existsSync,
-  globSync,
-  mkdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { copyFileSync, existsSync, globSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { delimiter, dirname, join, relative } from 'node:path';
 
@@ -36,9 +27,6 @@ export function sourcesHash(root: string): string {
 }
 
 async function exportWeb(folder: string): Promise<void> {
-  // Metro caches files with their build settings inlined. A cache apart keeps simulated billing out of other builds.
-  const cache = join(ROOT, 'node_modules/.cache/web-build');
-  mkdirSync(cache, { recursive: true });
   // Through pnpm's launcher, whose NODE_PATH is how Babel finds NativeWind's plugins.
   const expo = spawn(`expo export --platform web --output-dir ${relative(APP, folder)}`, {
     cwd: APP,
@@ -48,8 +36,7 @@ async function exportWeb(folder: string): Promise<void> {
       ...process.env,
       PATH: [dirname(process.execPath), join(APP, 'node_modules/.bin'), process.env.PATH].join(delimiter),
       NODE_ENV: 'production',
-      TMPDIR: cache,
-      TEMP: cache,
+
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DOTENV: '1',

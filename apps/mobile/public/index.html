@@ -17,6 +17,14 @@
         display: flex;
         flex: 1;
       }
+      /*
+       * The navigator hides a covered screen with `display: none`. A list in it would then measure every row as
+       * empty, and draw all of them to fill the window.
+       */
+      [style*='display: none']:has(.app-screen) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -140,5 +140,3 @@ export const prefillReasons = {
   noStrength: 'El nombre no indica una concentración en masa por ml. Búscala en la ficha técnica.',
   unclearStrength: 'El nombre no indica una única concentración clara. Búscala en la ficha técnica.',
 };
-
-export const calculatorNotice = 'Verifique con la ficha técnica';

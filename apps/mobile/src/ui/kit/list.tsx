@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+/** About a card beyond the screen. Every card that is drawn is drawn again on each key press. */
+const DRAW_DISTANCE = 150;
 const CONTENT = { paddingBottom: 72 };
 // These lists are replaced whole, so following a row to its new place would only make them jump.
 const NO_ANCHOR = { disabled: true };
@@ -18,6 +20,7 @@ export function List<Item>({ topKey, ...props }: Props<Item>) {
     <View className="flex-1">
       <FlashList
         ref={list}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT}
         maintainVisibleContentPosition={NO_ANCHOR}

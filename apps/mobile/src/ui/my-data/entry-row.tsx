@@ -47,7 +47,7 @@ export function EntryRow({ title, detail, tone, onOpen, onDelete, children }: Pr
               </View>
             </TouchArea>
           </View>
-          <TouchArea aria-label={commonMessages.deleteItem(title)} onPress={onDelete}>
+          <TouchArea label={commonMessages.deleteItem(title)} onPress={onDelete}>
             <View className="h-11 w-11 items-center justify-center">
               <Icon icon={Trash} />
             </View>

@@ -90,13 +90,10 @@ export function RecordActions({ record, listed }: { record: MedicineRecord; list
   );
 }
 
+export function WebLink({ label, url }: { label: string; url: string }) {
+  return <Button kind="secondary" icon={ExternalLink} label={label} onPress={() => opening(openBrowserAsync(url))} />;
+}
+
 export function OfficialRecordButton({ record }: { record: MedicineRecord }) {
-  return (
-    <Button
-      kind="secondary"
-      icon={ExternalLink}
-      label={messages.officialRecord}
-      onPress={() => opening(openBrowserAsync(record.officialUrl))}
-    />
-  );
+  return <WebLink label={messages.officialRecord} url={record.officialUrl} />;
 }

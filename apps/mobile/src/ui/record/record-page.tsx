@@ -5,6 +5,7 @@ import {
   changeWords,
   recordView,
   recordWarnings,
+  recordWords,
   wholeAnimal,
   type SpeciesChoice,
 } from '@vdr/catalogue';
@@ -25,7 +26,7 @@ import { Text } from '../kit/text';
 import { MedicineNotes } from '../my-data/medicine-notes';
 import { Page } from '../shell/screen';
 import { AlertsOffer, WhatChanged } from './favourite';
-import { OfficialRecordButton, RecordActions, RecordHeader } from './record-header';
+import { OfficialRecordButton, RecordActions, RecordHeader, WebLink } from './record-header';
 import { SameSubstances } from './same-substances';
 import { QuoteCard, SectionBody } from './section-body';
 import { WithdrawalTable } from './withdrawal-table';
@@ -115,7 +116,12 @@ export function RecordPage({ shown, searched, nationalCode }: Props) {
                   <SectionBody section={section} medicineId={record.id} />
                 </Anchored>
               ))}
-              <OfficialRecordButton record={record} />
+              <View className="gap-2">
+                <OfficialRecordButton record={record} />
+                {record.assessmentUrl && (
+                  <WebLink label={recordWords.documents.assessment} url={record.assessmentUrl} />
+                )}
+              </View>
               <Anchored title={noteMessages.title} anchors={anchors}>
                 <MedicineNotes medicine={refTo(record)} />
               </Anchored>

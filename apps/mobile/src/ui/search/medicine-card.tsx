@@ -12,7 +12,7 @@ import { Text } from '../kit/text';
 import { TouchArea } from '../kit/touch-area';
 import { speciesIcon } from './species-icon';
 
-const ACTIONS = [{ name: 'longpress', label: compareMessages.title }];
+const LONG_PRESS = { label: compareMessages.title, hint: searchMessages.longPressHint };
 
 interface Props {
   medicine: MedicineRow;
@@ -26,16 +26,9 @@ interface Props {
 export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match, outsideFilters }: Props) {
   const { id, name, registrationNumber, holder, forms, substances, species, status, marketed } = medicine;
   const withdrawn = status !== 'authorised';
-  const compare = () => addToComparison(id);
   const origin = joined([!marketed && !withdrawn && recordWords.marketed(false), ...forms.map(sentenceCase), holder]);
   return (
-    <TouchArea
-      onPress={() => onOpen(id)}
-      onLongPress={compare}
-      accessibilityHint={searchMessages.longPressHint}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={compare}
-    >
+    <TouchArea onPress={() => onOpen(id)} longPress={{ ...LONG_PRESS, run: () => addToComparison(id) }}>
       <Card tone={withdrawn ? 'danger' : null} className="gap-1 px-3.5 py-2.5">
         <Text variant="strong">{name}</Text>
         {withdrawn && <Text variant="label">{recordWords.status[status]}</Text>}

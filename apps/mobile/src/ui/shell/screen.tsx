@@ -63,7 +63,7 @@ export function Screen({ children, ...props }: PropsWithChildren<Props>) {
   return (
     // A screen that is out of view stays mounted, so the web must be told to keep the keyboard's focus out of it.
     <View
-      className={`flex-1 bg-screen ${focused ? '' : 'web:invisible'}`}
+      className={`app-screen flex-1 bg-screen ${focused ? '' : 'web:invisible'}`}
       style={{ paddingBottom: props.kind === 'modal' ? bottom : 0 }}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1">
