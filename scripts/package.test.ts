@@ -1,8 +1,8 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { lstatSync, mkdirSync, mkdtempSync, realpathSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, realpathSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { expect, onTestFinished, test } from 'vitest';
@@ -10,7 +10,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import publisher from '../apps/publisher/package.json' with { type: 'json' };
 import manifest from '../package.json' with { type: 'json' };
 import { writePackage } from './package.ts';
-import { needsPackage, unlinkClone } from './prepare.js';
+import { needsPackage, wouldDangle } from './prepare.js';
 
 const ROOT = join(import.meta.dirname, '..');
 
@@ -28,19 +28,12 @@ test.each([
   expect(needsPackage({ npm_execpath: '/bin/npm-cli.js', INIT_CWD: ROOT, ...env })).toBe(builds);
 });
 
-test("a global install from git gets its folder back from npm's link to the clone, and no other link is touched", () => {
-  const prefix = mkdtempSync(join(tmpdir(), 'prefix-'));
-  onTestFinished(() => rmSync(prefix, { recursive: true }));
-  const [clone, folder] = [join(prefix, 'clone'), join(prefix, 'lib/node_modules/vet-drug-reference')];
-  for (const path of [clone, dirname(folder)]) mkdirSync(path, { recursive: true });
-  symlinkSync(clone, folder);
-  const fromGit = { _PACOTE_NO_PREPARE_: 'git+file:///checkout', npm_config_global_prefix: prefix };
-
-  unlinkClone({ npm_config_global_prefix: prefix }, clone);
-  unlinkClone(fromGit, prefix);
-  expect(lstatSync(folder).isSymbolicLink()).toBe(true);
-  unlinkClone(fromGit, clone);
-  expect(lstatSync(folder).isDirectory()).toBe(true);
+test('only a global install from git without --install-links is refused', () => {
+  const fromGit = { _PACOTE_NO_PREPARE_: 'git+file:///checkout' };
+  expect(wouldDangle({ ...fromGit, npm_config_global: 'true' })).toBe(true);
+  expect(wouldDangle({ ...fromGit, npm_config_global: 'true', npm_config_install_links: 'true' })).toBe(false);
+  expect(wouldDangle(fromGit)).toBe(false);
+  expect(wouldDangle({ npm_config_global: 'true' })).toBe(false);
 });
 
 test('the bundle, with only its declared dependencies, serves the demonstration and reads its PDFs', async () => {

@@ -2,7 +2,6 @@
 // npm and pnpm also run it when a checkout installs its own dependencies, which needs nothing.
 // It is plain JavaScript because it must start on a bare Node 20.
 import { spawnSync } from 'node:child_process';
-import { lstatSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -16,21 +15,17 @@ export function needsPackage({ npm_command, npm_execpath = '', npm_config_global
 }
 
 /**
- * On a global install from git, npm 10 and 11 link the package's folder to their temporary clone, unpack through that
- * link, and delete the clone. Putting the empty folder back makes them unpack where they should.
+ * On a global install from git, npm 10 and 11 link the command to their temporary clone, delete it and report success.
  * @param {NodeJS.ProcessEnv} env
  */
-export function unlinkClone({ _PACOTE_NO_PREPARE_: inClone, npm_config_global_prefix: prefix }, clone = root) {
-  if (inClone === undefined || prefix === undefined) return;
-  const folder = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', 'vet-drug-reference');
-  if (!lstatSync(folder, { throwIfNoEntry: false })?.isSymbolicLink() || realpathSync(folder) !== realpathSync(clone))
-    return;
-  unlinkSync(folder);
-  mkdirSync(folder);
-}
+export const wouldDangle = ({ _PACOTE_NO_PREPARE_: inClone, npm_config_global, npm_config_install_links }) =>
+  inClone !== undefined && npm_config_global === 'true' && npm_config_install_links !== 'true';
 
 if (process.argv[1] === fileURLToPath(import.meta.url) && needsPackage(process.env)) {
-  unlinkClone(process.env);
+  if (wouldDangle(process.env)) {
+    console.error('Add --install-links: without it, npm leaves a global install from git broken.');
+    process.exit(1);
+  }
   // These settings belong to the install that asked for the package, and would misdirect the workspace's own.
   const foreign = /^npm_(command|execpath|config_(global|location|prefix|local_prefix|omit|dry_run|json))$/i;
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !foreign.test(name)));
