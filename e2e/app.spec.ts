@@ -89,9 +89,11 @@ test('"Calcular dosis" takes the strength in the name and none of the last value
   await openRecord(app, '99001 ESP');
   await button(app, 'Calcular dosis').click();
   expect(await values()).toEqual(['', '', '150']);
+  await expect(button(app, 'Ejemplo')).toBeHidden();
   await openRecord(app, '99009 ESP');
   await button(app, 'Calcular dosis').click();
   expect(await values()).toEqual(['', '', '']);
+  await expect(shown(app, 'está suspendida')).toBeVisible();
 });
 
 test('a negative temperature can be typed with no minus key', async ({ app }) => {
@@ -142,6 +144,52 @@ test('8 days without the store asks to connect, and buying from Ajustes leads to
   await button(app, 'Suscribirme').click();
   await expect(app.getByRole('searchbox')).toBeVisible();
   await expect(app.getByRole('tablist', { name: 'Secciones', includeHidden: true })).toHaveCount(1);
+});
+
+test('a second tab takes over, and the first can take it back with its changes', async ({ app, context, demo }) => {
+  const second = await context.newPage();
+  await second.goto(demo.url);
+  await expect(shown(app, 'abierta en otra pestaña')).toBeVisible();
+  await addFavourite(second, '99009 ESP');
+  await button(app, 'Usarla aquí').click();
+  await expect(shown(second, 'abierta en otra pestaña')).toBeVisible();
+  await openTab(app, 'Mis datos');
+  await expect(app.getByRole('button', { name: /^BAÑODEMO.*Suspendido/ })).toBeVisible();
+});
+
+test('a saved document opens with no network at all, and offers a refresh once its source changes', async ({
+  page,
+  context,
+  ownDemo,
+}) => {
+  await startTrial(page, ownDemo.url);
+  await openRecord(page, '99002 ESP');
+  await button(page, 'Ficha técnica').click();
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await ownDemo.publishNight(2);
+  await Promise.all([page.goto(`${ownDemo.url}/mis-datos?ver=documentos`), page.waitForEvent('worker')]);
+  await updateNow(page);
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: /^MASTIDEMO.*ha actualizado este documento/ }).click();
+  await button(page, 'Actualizar documento').click();
+  await expect(shown(page, 'Conservas la copia anterior')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Página 1' })).toBeVisible();
+  await context.setOffline(false);
+  await button(page, 'Actualizar documento').click();
+  await expect(button(page, 'Actualizar documento')).toBeHidden();
+  await page.getByRole('searchbox').fill('96 horas');
+  await expect(shown(page, /\d+ coincidencia/)).toBeVisible();
+});
+
+test('with no store to reach, the paywall says so and offers no purchase', async ({ app }) => {
+  await button(app, 'Ajustes').click();
+  await button(app, 'Sin suscripción').click();
+  await app.getByRole('switch', { name: 'Tienda inaccesible' }).click();
+  await button(app, 'Ver planes').click();
+  await expect(shown(app, 'La tienda no está disponible')).toBeVisible();
+  await expect(button(app, 'Empezar prueba gratuita')).toBeHidden();
 });
 
 test('the chosen theme outlives a restart', async ({ app }) => {

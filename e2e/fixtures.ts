@@ -43,7 +43,7 @@ export async function recordNotifications(page) {
   await page.exposeFunction('notified', (title) => titles.push(title));
   await page.addInitScript(() => {
     function Notification(title) {
-      window.lastNotification = this;
+      window.lastNotification = Object.assign(this, { close: () => undefined });
       window.notified(title);
     }
     window.Notification = Object.assign(Notification, { permission: 'granted' });
@@ -53,6 +53,9 @@ export async function recordNotifications(page) {
 
 /** A real finger: down at the element's centre, held, moved, and lifted. */
 export async function touch(page, element, { holdMs = 0, dx = 0, dy = 0 }) {
+  // A row learns its own width just after it is drawn, sooner than any finger but not sooner than this one.
+  await element.waitFor();
+  await page.waitForTimeout(750);
   const box = await element.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const session = await page.context().newCDPSession(page);

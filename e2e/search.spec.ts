@@ -68,6 +68,16 @@ test('the sheet filters, and each filter stays in view until it is removed', asy
   await expect(cards(app)).toHaveCount(2);
 });
 
+test("clearing the sheet keeps the species, and a record's alternatives say which are not for it", async ({ app }) => {
+  await button(app, 'Bovino').click();
+  await search(app, 'meloxicam');
+  await button(app, 'Filtros avanzados').click();
+  await app.getByRole('dialog').getByRole('button', { name: 'Quitar filtros' }).click();
+  await button(app, 'Ver 1 medicamento').click();
+  await cards(app).click();
+  await expect(app.getByRole('button', { name: /PARA PERROS.*Bovino: no es especie de destino/ })).toBeVisible();
+});
+
 test('a submitted search is in Historial, and runs again from there', async ({ app }) => {
   await search(app, 'secademo');
   await app.getByRole('searchbox').press('Enter');

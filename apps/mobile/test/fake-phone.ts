@@ -72,6 +72,7 @@ export function fakePhone({ disk = new Map(), entries = new Map(), host = fakeHo
       };
       const files = memoryFiles(disk, { before, freeBytes: () => phone.hooks.freeBytes });
       const notifier = {
+        withdraw: async () => undefined,
         isAllowed: async () => phone.notificationsAllowed,
         post: (alert) => before('post').then(() => void phone.posted.push(alert.title)),
       };

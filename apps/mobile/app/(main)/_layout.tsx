@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
-import { guardedLayout } from '@/ui/shell/guard';
+import { guardedDetail } from '@/ui/shell/guard';
+import { ScreenCrash } from '@/ui/shell/problems';
 import { TabBar } from '@/ui/shell/tab-bar';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -8,7 +9,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MainLayout() {
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={guardedLayout} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={guardedDetail}
+        unstable_screenErrorBoundary={ScreenCrash}
+      />
       <TabBar />
     </>
   );

@@ -20,3 +20,6 @@ export const changeFilters = (changes: SearchFilters): void =>
   useSearch.setState(({ filters }) => ({ filters: { ...filters, ...changes } }));
 
 export const clearFilters = (): void => useSearch.setState({ filters: {} });
+
+export const clearAdvancedFilters = (): void =>
+  useSearch.setState(({ filters: { species } }) => ({ filters: { species } }));

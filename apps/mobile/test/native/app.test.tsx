@@ -2,10 +2,16 @@
 import notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackgroundTaskResult } from 'expo-background-task';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { defineTask } from 'expo-task-manager';
+import { DeviceEventEmitter } from 'react-native';
 
+import { catchUp } from '@/data/launch';
+import { runInBackground } from '@/data/platform/background';
 import { queryClient } from '@/data/query-client';
+import { changeSettings } from '@/data/stored/settings';
 
 import { editionOf, fakeHost, medicine, pdfOf } from '../fake-host';
 
@@ -90,9 +96,11 @@ test('acceptance 7: a changed favourite gets a badge and one notification, and i
   const [[onEvent]] = notifee.onForegroundEvent.mock.calls;
   await act(() => onEvent({ type: 1 }));
   await screen.findByLabelText('Mis datos, 1 favorito con cambios', {}, SLOW);
+  notifee.cancelNotification.mockClear();
   await press(/antes 60 horas, ahora 96 horas/);
   await see('Qué ha cambiado');
   await waitFor(() => expect(screen.queryByLabelText(/favorito con cambios/)).toBeNull(), SLOW);
+  expect(notifee.cancelNotification).toHaveBeenCalled();
 });
 
 test('acceptance 10: a note is on disk once saved, stays in the editor if that fails, and can be deleted', async () => {
@@ -153,6 +161,8 @@ test('Indicaciones, ATCvet, Comparar, Historial and a calculator work', async ()
   await type('Peso', '20');
   await type('Dosis', '7,5');
   await see('1 ml');
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 300 } }));
+  await see('Dosis total: 150 mg · Volumen: 1 ml');
 
   await press('Calculadoras', 'tab');
   await see('Ritmo de goteo');
@@ -172,4 +182,28 @@ test('once the subscription expires, a link meets the paywall and Mis datos stay
   expect(screen.queryByText('96 horas')).toBeNull();
   await press('Mis datos', 'tab');
   expect(await see(/INVENTOL 9001/)).toHaveLength(1);
+});
+
+test('a screen that fails says so in Spanish, and leaves the other tabs working', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const Broken = () => {
+    throw new Error('Broken on purpose');
+  };
+  await renderRouter(
+    { appDir: './app', overrides: { '(main)/(tabs)/mis-datos': Broken } },
+    { initialUrl: '/mis-datos' },
+  );
+  await see('Algo ha fallado');
+  await press('Buscar', 'tab');
+  expect(await see('Tu suscripción ha terminado')).toHaveLength(1);
+  logged.mockRestore();
+});
+
+test('the background task checks the catalogue once it is due', async () => {
+  runInBackground(catchUp);
+  const [[, task]] = defineTask.mock.calls;
+  await changeSettings({ lastSyncAt: '2020-01-01T00:00:00.000Z' });
+  await host.publish(night('120'), OPTIONS);
+  expect(await task()).toBe(BackgroundTaskResult.Success);
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(2);
 });

@@ -14,6 +14,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@gorhom/bottom-sheet', () => ({ ...require('@gorhom/bottom-sheet/mock'), __esModule: true }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => undefined) } }));
 jest.mock('react-native-pdf', () => (props) => require('react').createElement('Pdf', { testID: 'pdf', ...props }));
+jest.mock('expo-task-manager', () => ({
+  defineTask: jest.fn(),
+  isTaskDefined: () => true,
+  isTaskRegisteredAsync: async () => true,
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 jest.mock('expo-crypto', () => {
@@ -37,6 +42,7 @@ jest.mock('@notifee/react-native', () => {
       requestPermission: jest.fn(async () => Object.assign(settings, { authorizationStatus: 1 })),
       createChannel: async ({ id }) => id,
       displayNotification: jest.fn(),
+      cancelNotification: jest.fn(async () => undefined),
       getInitialNotification: async () => null,
       onForegroundEvent: jest.fn(),
       onBackgroundEvent: jest.fn(),

@@ -82,6 +82,8 @@ export interface DocumentEdition {
   publishedAt: IsoDateTime | null;
   /** SHA-256, in hex, of the last file that could be read, which is the one that `DocText` comes from. */
   fileHash: string | null;
+  /** Set while the agency has a newer file than that one, which could not be read. */
+  superseded?: true;
   /** Moves only when both the file and its words change. `null` until the document first has text. */
   revision: string | null;
 }

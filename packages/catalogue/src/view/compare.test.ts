@@ -28,10 +28,22 @@ test('the same figures under swapped routes differ', () => {
   expect(differing(by('2', '5'), by('5', '2'))).toEqual(['Bovino Leche']);
 });
 
-test('a species that only one of them lists differs', () => {
-  expect(differing({ targets: ['Bovino', 'Porcino'] }, {})).toEqual([
-    'Porcino Carne',
-    'Porcino Leche',
-    'Porcino Huevos',
-  ]);
+test('a species that only one of them lists differs in its foods', () => {
+  expect(differing({ targets: ['Bovino', 'Porcino'] }, {})).toEqual(['Porcino Carne']);
+});
+
+test.each(['Vacas en lactación', 'Rumiantes', 'Todas las especies'])(
+  '%s meets Bovino in one row, under its own name',
+  (animal) => {
+    const left = record({ targets: [animal], withdrawalPeriods: [period(animal, 'Leche', '72', 'Horas')] });
+    const rows = compareWithdrawal(left, record({ withdrawalPeriods: [milk('3', 'Días')] }));
+    expect(rows.find(({ species, tissue }) => species === 'Bovino' && tissue === 'Leche')).toMatchObject({
+      sides: [[{ text: '72 horas', use: animal }], [{ text: '3 días', use: null }]],
+      differs: false,
+    });
+  },
+);
+
+test('a medicine with no species has a row of gaps', () => {
+  expect(differing({ targets: [] }, { targets: ['Perros'] })).toHaveLength(3);
 });

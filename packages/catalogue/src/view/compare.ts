@@ -1,39 +1,55 @@
 import { canonical } from '../fold.ts';
 import type { RecordContent } from '../record/model.ts';
-import { withdrawalView, type WithdrawalCellView } from './withdrawal-view.ts';
+import { animalChoice, bearsOn, sortSpecies } from '../species/groups.ts';
+import { joined } from './phrases.ts';
+import { withdrawalView, type WithdrawalRowView, type WithdrawalValueView } from './withdrawal-view.ts';
+import { withdrawalWords } from '../wording/withdrawal.ts';
 
 export interface ComparedCell {
   species: string;
   tissue: string;
-  /** `null` for a medicine that has no such row: the species is not one of its targets, or it lists no such tissue. */
-  cells: [WithdrawalCellView | null, WithdrawalCellView | null];
-  /** Whether each medicine has a row for this species at all. */
-  covers: [boolean, boolean];
+  /** Each medicine's values. It is `null` where the medicine says nothing of this animal, and empty where only of this tissue. */
+  sides: (WithdrawalValueView[] | null)[];
   differs: boolean;
 }
 
-function signatures(cells: ComparedCell['cells']): string[] {
-  // Where either medicine has several values, which route has which one matters too.
-  const byRoute = cells.some((cell) => (cell?.values.length ?? 0) > 1);
-  return cells.map((cell) =>
-    (cell?.values ?? [])
-      .map(({ length, route }) => (byRoute ? canonical(`${length}|${route}`) : length))
-      .sort()
-      .join(),
+/** A medicine's values for one animal and tissue, each naming its category where that is not the animal itself. */
+const valuesOf = (rows: WithdrawalRowView[], animal: string, tissue: string): WithdrawalValueView[] =>
+  rows.flatMap(({ label, cells }) =>
+    (cells.find((cell) => cell.label === tissue)?.values ?? []).map((value) => ({
+      ...value,
+      use: joined([label !== animal && label, value.use], ', ') || null,
+    })),
   );
+
+function differ(sides: ComparedCell['sides']): boolean {
+  const waits = sides.map((values) => (values ?? []).filter(({ state }) => state !== 'notApplicable'));
+  // Where a medicine has several lengths, which category and route has which one matters too.
+  const byUse = waits.some((values) => new Set(values.map(({ length }) => length)).size > 1);
+  const [first, second] = waits.map((values) =>
+    [...new Set(values.map(({ length, use }) => (byUse ? canonical(`${length}|${use}`) : length)))].sort().join(),
+  );
+  return first !== second;
 }
 
-/** The two withdrawal tables, row against row. */
+/** The two withdrawal tables, animal against animal, so that "Vacas en lactación" meets "Bovino" in one row. */
 export function compareWithdrawal(left: RecordContent, right: RecordContent): ComparedCell[] {
   const tables = [withdrawalView(left), withdrawalView(right)];
-  return [...new Set(tables.flat().map(({ label }) => label))].flatMap((species) => {
-    const [a, b] = tables.map((rows) => rows.find(({ label }) => label === species)?.cells);
-    const tissues = new Set([...(a ?? []), ...(b ?? [])].map(({ label }) => label));
-    return [...tissues].map((tissue): ComparedCell => {
-      const cellOf = (cells: WithdrawalCellView[] | undefined) => cells?.find(({ label }) => label === tissue) ?? null;
-      const cells: ComparedCell['cells'] = [cellOf(a), cellOf(b)];
-      const [first, second] = signatures(cells);
-      return { species, tissue, cells, covers: [Boolean(a), Boolean(b)], differs: first !== second };
+  const animals = sortSpecies(tables.flat().flatMap(({ species }) => species ?? [])).map(animalChoice);
+  const groups = [...new Map(animals.map((animal) => [animal.name, animal])).values()].map((animal) => ({
+    name: animal.name,
+    rows: tables.map((table) => table.filter(({ species }) => species && bearsOn(species, animal))),
+  }));
+  groups.push({
+    name: withdrawalWords.noSpecies,
+    rows: tables.map((table) => table.filter(({ species }) => !species)),
+  });
+
+  return groups.flatMap(({ name, rows }) => {
+    const tissues = new Set(rows.flat().flatMap(({ cells }) => cells.map(({ label }) => label)));
+    return [...tissues].map((tissue) => {
+      const sides = rows.map((own) => (own.length > 0 ? valuesOf(own, name, tissue) : null));
+      return { species: name, tissue, sides, differs: differ(sides) };
     });
   });
 }

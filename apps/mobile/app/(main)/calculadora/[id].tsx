@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { CalculatorScreen } from '@/ui/calculators/calculator-screen';
+import type { CalculatorParams } from '@/ui/shell/routes';
 
 export default function CalculatorRoute() {
-  const { id, medicamento } = useLocalSearchParams<{ id: string; medicamento?: string }>();
-  return <CalculatorScreen id={id} medicineId={medicamento} />;
+  return <CalculatorScreen {...useLocalSearchParams<CalculatorParams>()} />;
 }

@@ -25,6 +25,8 @@ export const useCatalogueState = create<CatalogueState>(() => ({
 
 export const dismissFailure = (): void => useCatalogueState.setState({ failure: null });
 
+export const useHasCatalogue = (): boolean => useCatalogueState(({ catalogue }) => Boolean(catalogue));
+
 /** For screens behind the access guard, which shows them only when there is a catalogue. */
 export function useCatalogue(): OpenCatalogue {
   const catalogue = useCatalogueState((state) => state.catalogue);

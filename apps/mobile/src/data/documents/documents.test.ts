@@ -87,6 +87,16 @@ test('a saved document keeps its own text when the source changes, until it is r
   expect(documentFiles(phone)).toHaveLength(2);
 });
 
+test('a new date offers a refresh only where the file may differ', async () => {
+  const { app, save } = await online();
+  await save();
+  const redated = (more) =>
+    withSpc(FIRST, { editions: { spc: { ...editionOf(FIRST), publishedAt: '2027-01-06T00:00:00.000Z', ...more } } });
+  expect(
+    [redated(), redated({ superseded: true })].map((record) => app.sourceChanged(savedEntry(app), record)),
+  ).toEqual([false, true]);
+});
+
 test("a file that is not the catalogue's, or has no text, gets no pages to search", async () => {
   const { phone, fetchSpc } = await online();
   phone.host.files.set('spc.pdf', SECOND);

@@ -31,8 +31,12 @@ const textPath = (localPath: string) => `${localPath}.text.json`;
 const sourceVersionOf = ({ editions }: MedicineRecord, docType: DocType) =>
   `${editions[docType]?.publishedAt ?? ''}|${editions[docType]?.fileHash ?? ''}`;
 
-export const sourceChanged = (saved: SavedDoc, record: MedicineRecord): boolean =>
-  documentUrl(record, saved.docType) !== null && saved.sourceVersion !== sourceVersionOf(record, saved.docType);
+export function sourceChanged({ docType, fileHash, sourceVersion }: SavedDoc, record: MedicineRecord): boolean {
+  const edition = record.editions[docType];
+  // The agency often gives the same file a new date.
+  const sameFile = edition?.fileHash === fileHash && !edition.superseded;
+  return documentUrl(record, docType) !== null && sourceVersion !== sourceVersionOf(record, docType) && !sameFile;
+}
 
 /** Files that a viewer has open, or is still downloading. */
 const held = new Set<string>();
@@ -81,14 +85,16 @@ export async function fetchDocument(
       download({ url, maxBytes: MAX_PDF_BYTES }, (chunk) => file.write(chunk)),
     );
     if (!(await isWholePdf(localPath))) throw new Failure('damaged');
+    const fileHash = await files.sha256(localPath);
     // The agency may have replaced the file since the catalogue was built, and then its pages would not match.
-    const matches = (await files.sha256(localPath)) === record.editions[docType]?.fileHash;
+    const matches = fileHash === record.editions[docType]?.fileHash;
     const pages = matches ? (await docText(record.id).catch(() => null))?.[docType] : null;
     return {
       ...refTo(record),
       docType,
       localPath,
       sizeBytes: await files.size(localPath),
+      fileHash,
       sourceVersion: sourceVersionOf(record, docType),
       pages: pages?.some((page) => page.trim()) ? pages : null,
     };

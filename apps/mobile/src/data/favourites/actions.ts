@@ -4,7 +4,7 @@ import { useCatalogueState } from '../catalogue/state';
 import { refTo } from '../stored/schema';
 import { put, remove, stored, update } from '../stored/store';
 import { inTurn, keepRecord, type KeptRecord } from './kept-records';
-import { reviewFavourite } from './review';
+import { reviewFavourite, withdrawIfAllRead } from './review';
 
 /** An update may have come since the favourite's record was read, or while it was removed. */
 async function enlist(favourite: Favourite): Promise<void> {
@@ -41,8 +41,8 @@ export const removeFavourite = (medicineId: string): Promise<() => Promise<unkno
 
 /** Clears the badge, provided that the record on screen is the one that raised it. */
 export const markSeen = (medicineId: string, shownHash: string): Promise<void> =>
-  inTurn(() =>
-    update('favourite', medicineId, (favourite) =>
+  inTurn(async () => {
+    await update('favourite', medicineId, (favourite) =>
       favourite?.changed && favourite.latestHash === shownHash
         ? {
             ...favourite,
@@ -52,5 +52,6 @@ export const markSeen = (medicineId: string, shownHash: string): Promise<void> =
             lastRead: { at: new Date().toISOString(), changes: favourite.changes },
           }
         : undefined,
-    ),
-  );
+    );
+    await withdrawIfAllRead();
+  });

@@ -23,8 +23,15 @@ export async function reviewFavourite(
   }
 }
 
+const unread = () => [...stored().favourite.values()].filter((favourite) => favourite.changed);
+
+export async function withdrawIfAllRead(): Promise<void> {
+  if (unread().length === 0) await notifier.withdraw().catch(console.warn);
+}
+
 async function announce(version: string): Promise<void> {
-  const changed = [...stored().favourite.values()].filter((favourite) => favourite.changed);
+  await withdrawIfAllRead();
+  const changed = unread();
   if (changed.some(({ newsIn }) => newsIn === version) && currentSettings().alertsOn && (await notifier.isAllowed())) {
     await notifier.post({ title: alertMessages.title(changed.length), body: alertMessages.body });
   }

@@ -4,6 +4,8 @@ export interface Notifier {
   requestPermission(): Promise<boolean>;
   /** Replaces the previous alert, so that posting twice shows one. */
   post(alert: { title: string; body: string }): Promise<void>;
+  /** Takes the alert off the tray. */
+  withdraw(): Promise<void>;
   /** Calls back when the alert is tapped, also if that tap started the app. Returns how to stop. */
   onTap(listener: () => void): () => void;
 }

@@ -37,6 +37,8 @@ export const notifier: Notifier = {
     });
   },
 
+  withdraw: () => notifee.cancelNotification(ALERT_ID),
+
   onTap(listener) {
     tapListener = listener;
     if (tapWaiting) {

@@ -1,6 +1,7 @@
 import { ALERT_ID, type Notifier } from './notifier-contract';
 
 const supported = typeof Notification !== 'undefined';
+let alert: Notification | undefined;
 let tapListener: (() => void) | null = null;
 
 export const notifier: Notifier = {
@@ -8,12 +9,14 @@ export const notifier: Notifier = {
   requestPermission: async () => supported && (await Notification.requestPermission()) === 'granted',
 
   async post({ title, body }) {
-    const alert = new Notification(title, { body, tag: ALERT_ID, lang: 'es' });
+    alert = new Notification(title, { body, tag: ALERT_ID, lang: 'es' });
     alert.onclick = () => {
       window.focus();
       tapListener?.();
     };
   },
+
+  withdraw: async () => alert?.close(),
 
   onTap(listener) {
     tapListener = listener;

@@ -59,6 +59,7 @@ export const SCHEMAS = {
     localPath: z.string(),
     sizeBytes: z.int(),
     savedAt: dateTime,
+    fileHash: z.string(),
     /** What the catalogue said of the agency's file when this copy was downloaded. */
     sourceVersion: z.string(),
   }),

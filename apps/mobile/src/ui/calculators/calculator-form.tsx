@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { MedicineRecord } from '@vdr/catalogue';
-import { useEffect, useState } from 'react';
+import { joined, type MedicineRecord, type Warning } from '@vdr/catalogue';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { Card, Labelled, Notice } from '../kit/card';
 import { Wrap } from '../kit/chip';
 import { SectionLabel, Text } from '../kit/text';
 import { saving } from '../kit/toast';
+import { useKeyboardShown } from '../kit/use-keyboard-shown';
 import { Page } from '../shell/screen';
 
 import { CalculatorField } from './calculator-field';
@@ -36,12 +37,17 @@ function Results({ results }: { results: Result[] | null }) {
   );
 }
 
+interface Props {
+  calculator: Calculator;
+  medicine?: MedicineRecord;
+  warnings?: Warning[];
+}
+
 /** With a `medicine`, it starts from that medicine's concentration alone, never from the last patient's values. */
-export function CalculatorForm({ calculator, medicine }: { calculator: Calculator; medicine?: MedicineRecord }) {
+export function CalculatorForm({ calculator, medicine, warnings = [] }: Props) {
   const prefill = medicine && concentrationPrefill(medicine);
   const blank = toTyped(calculator, prefill && 'mgPerMl' in prefill ? { concentration: prefill.mgPerMl } : {});
-  // A worked example is no dose for this medicine, so its name leaves with it.
-  const [showingExample, setShowingExample] = useState(false);
+  const typing = useKeyboardShown();
   const { control, reset, setValue, getValues, trigger, formState } = useForm<Typed>({
     resolver: zodResolver(formSchema(calculator)),
     defaultValues: medicine ? blank : toTyped(calculator, stored().calcRun.get(calculator.id)?.inputs ?? {}),
@@ -59,54 +65,68 @@ export function CalculatorForm({ calculator, medicine }: { calculator: Calculato
       }),
     );
 
-  function fill(values: Typed, isExample: boolean) {
-    setShowingExample(isExample);
+  function fill(values: Typed) {
     reset(values);
     keep(values);
   }
 
   const untouched = typed.concentration === blank.concentration;
+  const results = evaluate(calculator, typed);
   return (
-    <Page>
-      {medicine && prefill && !showingExample && (
-        <Notice
-          title={medicine.name}
-          detail={'reason' in prefill ? prefill.reason : untouched ? messages.prefilled : undefined}
-        />
-      )}
-      <Card className="gap-3 p-3.5">
-        {calculator.fields.map((field) => (
-          <CalculatorField
-            key={field.key}
-            field={field}
-            value={typed[field.key] ?? ''}
-            error={formState.errors[field.key]?.message}
-            onChange={(text) => {
-              setValue(field.key, text);
-              keep(getValues());
-            }}
-          />
+    <>
+      <Page>
+        {warnings.map((warning) => (
+          <Notice key={warning.title} {...warning} />
         ))}
-      </Card>
-      <Results results={evaluate(calculator, typed)} />
-      <Wrap className="gap-2">
-        <Button
-          kind="secondary"
-          className="grow"
-          label={messages.example}
-          onPress={() => fill(toTyped(calculator, calculator.example), true)}
-        />
-        <Button kind="secondary" className="grow" label={messages.reset} onPress={() => fill(blank, false)} />
-      </Wrap>
-      <Labelled label={messages.formula}>
-        <Card>
-          {calculator.formula.split('\n').map((line) => (
-            <Text key={line} variant="figureSmall">
-              {line}
-            </Text>
+        {medicine && prefill && (
+          <Notice
+            title={medicine.name}
+            detail={'reason' in prefill ? prefill.reason : untouched ? messages.prefilled : undefined}
+          />
+        )}
+        <Card className="gap-3 p-3.5">
+          {calculator.fields.map((field) => (
+            <CalculatorField
+              key={field.key}
+              field={field}
+              value={typed[field.key] ?? ''}
+              error={formState.errors[field.key]?.message}
+              onChange={(text) => {
+                setValue(field.key, text);
+                keep(getValues());
+              }}
+            />
           ))}
         </Card>
-      </Labelled>
-    </Page>
+        <Results results={results} />
+        <Wrap className="gap-2">
+          {/* The example's figures, its concentration above all, would pass for this medicine's. */}
+          {!medicine && (
+            <Button
+              kind="secondary"
+              className="grow"
+              label={messages.example}
+              onPress={() => fill(toTyped(calculator, calculator.example))}
+            />
+          )}
+          <Button kind="secondary" className="grow" label={messages.reset} onPress={() => fill(blank)} />
+        </Wrap>
+        <Labelled label={messages.formula}>
+          <Card>
+            {calculator.formula.split('\n').map((line) => (
+              <Text key={line} variant="figureSmall">
+                {line}
+              </Text>
+            ))}
+          </Card>
+        </Labelled>
+      </Page>
+      {typing && results && (
+        // The keypad covers the result's card.
+        <Text variant="figure" className="border-t border-divider bg-brand-tint px-4 py-2">
+          {joined(results.map(({ label, value, unit }) => `${label}: ${value} ${unit}`))}
+        </Text>
+      )}
+    </>
   );
 }

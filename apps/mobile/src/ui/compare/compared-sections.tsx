@@ -22,7 +22,7 @@ import { Columns } from './columns';
 const absent = (text: string = recordWords.missing) => <Text colour="muted">{text}</Text>;
 const quoteCell = (quote: Quote | null) => (quote ? <QuoteView quote={quote} /> : absent());
 
-function WithdrawalRow({ species, tissue, cells, covers, differs }: ComparedCell) {
+function WithdrawalRow({ species, tissue, sides, differs }: ComparedCell) {
   return (
     <Card tone={differs ? 'caution' : null} className="">
       <Wrap className="justify-between gap-x-2 border-b border-divider px-2.5 py-2">
@@ -30,10 +30,10 @@ function WithdrawalRow({ species, tissue, cells, covers, differs }: ComparedCell
         {differs && <Text variant="label">{messages.differs}</Text>}
       </Wrap>
       <Columns
-        cells={cells.map(
-          (cell, side) =>
-            cell?.values.map((value, i) => <WithdrawalValue key={i} value={value} />) ??
-            absent(covers[side] ? undefined : messages.notListed),
+        cells={sides.map((values) =>
+          values?.length
+            ? values.map((value, i) => <WithdrawalValue key={i} value={value} />)
+            : absent(values ? undefined : messages.notListed),
         )}
       />
     </Card>

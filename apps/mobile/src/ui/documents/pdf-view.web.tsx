@@ -3,35 +3,18 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { files } from '@/data/platform/files';
-import { useStored } from '@/data/stored/store';
 import { documentMessages } from '@/messages/documents';
 
 import { Loading } from '../kit/states';
+import { pdfReader } from './pdf-reader.web';
 import type { PdfViewProps } from './pdf-view-props';
 
 /** Sharp enough to pinch in on. */
 const OVERSAMPLE = 2;
 const MAX_CANVAS_WIDTH = 2400;
 
-async function loadReader() {
-  const { getDocument, GlobalWorkerOptions, PDFWorker } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  GlobalWorkerOptions.workerSrc = '/pdf.worker.min.mjs';
-  const worker = new PDFWorker();
-  return (data: Uint8Array) => getDocument({ data, worker }).promise;
-}
-
-let loading: ReturnType<typeof loadReader> | null = null;
-const reader = () =>
-  (loading ??= loadReader().catch((error: unknown) => {
-    loading = null;
-    throw error;
-  }));
-
-// A saved document must open with no connection, so its reader is fetched while there is one.
-useStored.subscribe(({ savedDoc }) => savedDoc.size > 0 && reader().catch(console.warn));
-
 const openPdf = async (localPath: string) =>
-  (await reader())(await files.read(localPath, 0, await files.size(localPath)));
+  (await pdfReader())(await files.read(localPath, 0, await files.size(localPath)));
 
 export function PdfView({ localPath, page, onLoad, onError }: PdfViewProps) {
   const canvas = useRef<HTMLCanvasElement>(null);

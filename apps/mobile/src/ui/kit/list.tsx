@@ -22,6 +22,7 @@ export function List<Item>({ topKey, ...props }: Props<Item>) {
         ref={list}
         drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={CONTENT}
         maintainVisibleContentPosition={NO_ANCHOR}
         {...props}

@@ -54,11 +54,10 @@ interface Props extends TextProps {
 
 /** All text. It wraps and grows with the system's text size, and is never cut. */
 export function Text({ variant = 'body', colour = 'main', className = '', children, ...props }: Props) {
-  const cramped = useCramped();
-  const type = (cramped ? CRAMPED_VARIANTS : VARIANTS)[variant];
+  const type = (useCramped() ? CRAMPED_VARIANTS : VARIANTS)[variant];
   return (
     <NativeText className={`max-w-full ${type} ${COLOURS[colour]} ${className}`} {...props}>
-      {cramped && typeof children === 'string' ? keepFiguresWhole(children) : children}
+      {typeof children === 'string' ? keepFiguresWhole(children) : children}
     </NativeText>
   );
 }

@@ -42,7 +42,10 @@ export function Toaster() {
   return (
     <View role="status" pointerEvents="box-none" className="absolute bottom-3 left-4 right-4">
       <View pointerEvents="none" className="absolute inset-0 rounded-card bg-main" />
-      <View pointerEvents="box-none" className="min-h-12 flex-row flex-wrap items-center justify-between pl-4 pr-1">
+      <View
+        pointerEvents="box-none"
+        className="min-h-12 flex-row flex-wrap content-center items-center justify-between pl-4 pr-1"
+      >
         <View pointerEvents="none" className="max-w-full py-2 pr-3">
           <Text colour="screen">{text}</Text>
         </View>

@@ -1,6 +1,8 @@
 import { dateText, joined, recordWords } from '@vdr/catalogue';
 
-import { deleteDocument, savedDocId, type SavedDoc } from '@/data/documents/documents';
+import { useRecord } from '@/data/catalogue/queries';
+import { useHasCatalogue } from '@/data/catalogue/state';
+import { deleteDocument, savedDocId, sourceChanged, type SavedDoc } from '@/data/documents/documents';
 import { useStored } from '@/data/stored/store';
 import { sizeText } from '@/messages/common';
 import { documentMessages as messages } from '@/messages/documents';
@@ -12,7 +14,12 @@ import { go } from '../shell/routes';
 import { EntryList } from './entry-list';
 import { EntryRow } from './entry-row';
 
-const documentRow = (saved: SavedDoc) => (
+function OutdatedMark({ saved }: { saved: SavedDoc }) {
+  const record = useRecord(saved.medicineId).data?.record;
+  return record && sourceChanged(saved, record) ? <Text variant="smallStrong">{messages.outdated}</Text> : null;
+}
+
+const documentRow = (saved: SavedDoc, hasCatalogue: boolean) => (
   <EntryRow
     title={saved.medicineName}
     detail={joined([sizeText(saved.sizeBytes), dateText(saved.savedAt)])}
@@ -20,12 +27,22 @@ const documentRow = (saved: SavedDoc) => (
     onDelete={() => saving(deleteDocument(saved).then(() => showToast(messages.deleted)))}
   >
     <Text>{recordWords.documents[saved.docType]}</Text>
+    {hasCatalogue && <OutdatedMark saved={saved} />}
   </EntryRow>
 );
 
 export function DocumentsList() {
+  const hasCatalogue = useHasCatalogue();
   const items = [...useStored(({ savedDoc }) => savedDoc).values()].sort(
     (a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt),
   );
-  return <EntryList items={items} keyOf={savedDocId} row={documentRow} icon={FileText} messages={messages} />;
+  return (
+    <EntryList
+      items={items}
+      keyOf={savedDocId}
+      row={(saved) => documentRow(saved, hasCatalogue)}
+      icon={FileText}
+      messages={messages}
+    />
+  );
 }

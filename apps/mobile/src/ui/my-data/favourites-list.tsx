@@ -1,6 +1,7 @@
-import { changeWords } from '@vdr/catalogue';
+import { changeWords, recordWords } from '@vdr/catalogue';
 import { useMemo } from 'react';
 
+import { useCatalogueState } from '@/data/catalogue/state';
 import { removeFavourite } from '@/data/favourites/actions';
 import { useStored } from '@/data/stored/store';
 import { sortFavourites, type Favourite } from '@/domain/favourite-rules';
@@ -15,6 +16,11 @@ import { EntryList } from './entry-list';
 import { EntryRow } from './entry-row';
 
 function FavouriteRow({ medicineId, medicineName, registrationNumber, changes, vanished }: Favourite) {
+  const status = useCatalogueState(({ catalogue }) => {
+    const row = catalogue?.index.rowOf(medicineId);
+    return row === undefined ? undefined : catalogue?.index.row(row).status;
+  });
+  const withdrawn = status !== undefined && status !== 'authorised';
   const [main, ...others] = changes;
   // A supply note can run to many lines, which the record shows whole.
   const headline = main ? main.text.split('\n')[0] : vanished && changeWords.vanished;
@@ -22,10 +28,11 @@ function FavouriteRow({ medicineId, medicineName, registrationNumber, changes, v
     <EntryRow
       title={medicineName}
       detail={registrationNumber}
-      tone={toneOfChanges(changes) ?? (vanished ? 'missing' : null)}
+      tone={withdrawn ? 'danger' : (toneOfChanges(changes) ?? (vanished ? 'missing' : null))}
       onOpen={() => go.record(medicineId)}
       onDelete={() => withUndo(messages.removed, removeFavourite(medicineId))}
     >
+      {withdrawn && <Text variant="label">{recordWords.status[status]}</Text>}
       {main && <Text variant="label">{changeWords.severity[main.severity]}</Text>}
       {headline ? <Text>{headline}</Text> : null}
       {others.length > 0 && (

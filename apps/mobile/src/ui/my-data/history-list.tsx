@@ -1,10 +1,12 @@
-import { dateTimeText, SEARCH_MODES } from '@vdr/catalogue';
+import { dateTimeText, joined, SEARCH_MODES } from '@vdr/catalogue';
 import { useMemo } from 'react';
 
 import { newestEntriesFirst, type HistoryEntry } from '@/data/history';
 import { useIndicationSearch, useSearch } from '@/data/search-state';
 import { remove, useStored } from '@/data/stored/store';
+import { tabNames } from '@/messages/common';
 import { historyMessages as messages } from '@/messages/my-data';
+import { searchMessages } from '@/messages/search';
 
 import { Button } from '../kit/button';
 import { History } from '../kit/icons';
@@ -13,9 +15,18 @@ import { go } from '../shell/routes';
 import { EntryList } from './entry-list';
 import { EntryRow } from './entry-row';
 
+/** `undefined` for a search in Indicaciones. */
+const modeOf = (stored: string) => SEARCH_MODES.find((each) => each === stored);
+
+function whereSearched(stored: string): string {
+  const mode = modeOf(stored);
+  if (!mode) return tabNames.indications;
+  return mode === 'all' ? tabNames.search : searchMessages.modes[mode];
+}
+
 function reopen(entry: HistoryEntry): void {
   if (!('query' in entry)) return go.record(entry.medicineId);
-  const mode = SEARCH_MODES.find((each) => each === entry.mode);
+  const mode = modeOf(entry.mode);
   if (mode) {
     useSearch.setState({ query: entry.query, mode });
     go.search();
@@ -28,7 +39,7 @@ function reopen(entry: HistoryEntry): void {
 const historyRow = (entry: HistoryEntry) => (
   <EntryRow
     title={'query' in entry ? messages.search(entry.query) : entry.medicineName}
-    detail={dateTimeText(entry.at)}
+    detail={joined(['query' in entry ? whereSearched(entry.mode) : entry.registrationNumber, dateTimeText(entry.at)])}
     onOpen={() => reopen(entry)}
     onDelete={() => withUndo(messages.deleted, remove('history', [entry.id]))}
   />

@@ -12,6 +12,10 @@ import { go } from '../shell/routes';
 import { EntryList } from './entry-list';
 import { EntryRow } from './entry-row';
 
+function DraftMark({ noteId }: { noteId: string }) {
+  return useStored(({ draft }) => draft.has(noteId)) ? <Text variant="smallStrong">{messages.unsavedEdit}</Text> : null;
+}
+
 /** The text is whole here, because this list stays open when the record does not. */
 const noteRow = (note: Note) => (
   <EntryRow
@@ -21,6 +25,7 @@ const noteRow = (note: Note) => (
     onDelete={() => withUndo(messages.deleted, deleteNote(note))}
   >
     <Text>{note.text}</Text>
+    <DraftMark noteId={note.id} />
   </EntryRow>
 );
 

@@ -61,7 +61,11 @@ export function RecordHeader({ record, reading }: { record: MedicineRecord; read
   );
 }
 
-export function RecordActions({ record, listed }: { record: MedicineRecord; listed: boolean }) {
+export function RecordActions({
+  record,
+  listed,
+  species,
+}: { record: MedicineRecord; listed: boolean } & Pick<Reading, 'species'>) {
   const half = { kind: 'secondary', className: 'min-w-[45%] grow' } as const;
   return (
     <Wrap className="gap-2">
@@ -80,7 +84,7 @@ export function RecordActions({ record, listed }: { record: MedicineRecord; list
           {...half}
           icon={Calculator}
           label={messages.calculateDose}
-          onPress={() => go.calculator(DOSE_CALCULATOR, record.id)}
+          onPress={() => go.calculator(DOSE_CALCULATOR, record.id, species)}
         />
       )}
       {listed && (

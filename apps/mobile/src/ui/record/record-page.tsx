@@ -88,7 +88,7 @@ export function RecordPage({ shown, searched, nationalCode }: Props) {
             ))}
             <AlertsOffer medicineId={record.id} />
             <RecordHeader record={record} reading={reading} />
-            <RecordActions record={record} listed={listed} />
+            <RecordActions record={record} listed={listed} species={searched} />
           </View>
           {animals.length > 1 && (
             <Labelled label={messages.narrowedTo}>

@@ -19,7 +19,7 @@ export function RecordScreen({ id, cn, especie, categoria }: RecordParams) {
   const { index } = useCatalogue();
   const read = useRecord(id);
   const shown = read.data;
-  const searched = useMemo(() => speciesFrom({ id, especie, categoria }, index), [id, especie, categoria, index]);
+  const searched = useMemo(() => speciesFrom({ especie, categoria }, index), [especie, categoria, index]);
 
   const { name, registrationNumber } = shown?.record ?? {};
   useEffect(() => {

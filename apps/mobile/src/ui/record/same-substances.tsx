@@ -1,4 +1,4 @@
-import type { SpeciesChoice } from '@vdr/catalogue';
+import { bearsOn, recordWords, type SpeciesChoice } from '@vdr/catalogue';
 import { useMemo, useState } from 'react';
 
 import { useCatalogue } from '@/data/catalogue/state';
@@ -17,14 +17,24 @@ export function SameSubstances({ medicineId, species }: { medicineId: string; sp
   const [limit, setLimit] = useState(AT_FIRST);
   const rows = useMemo(() => {
     const row = index.rowOf(medicineId);
-    return row === undefined ? [] : index.sameSubstances(row);
-  }, [index, medicineId]);
+    const others = (row === undefined ? [] : index.sameSubstances(row)).map((other) => index.row(other));
+    const marked = others.map((medicine) => ({
+      medicine,
+      outside: species !== null && !medicine.species.some((target) => bearsOn(target, species)),
+    }));
+    return marked.sort((a, b) => Number(a.outside) - Number(b.outside));
+  }, [index, medicineId, species]);
 
   if (rows.length === 0) return null;
   return (
     <Labelled label={messages.sameSubstances}>
-      {rows.slice(0, limit).map((row) => (
-        <MedicineCard key={row} medicine={index.row(row)} onOpen={(id) => go.record(id, { species })} />
+      {rows.slice(0, limit).map(({ medicine, outside }) => (
+        <MedicineCard
+          key={medicine.id}
+          medicine={medicine}
+          mark={outside && species ? recordWords.warnings.notTarget(species.name) : undefined}
+          onOpen={(id) => go.record(id, { species })}
+        />
       ))}
       {rows.length > limit && (
         <Button

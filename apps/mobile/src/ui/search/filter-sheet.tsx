@@ -9,7 +9,7 @@ import { useEffect, useRef, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { changeFilters, clearFilters, useSearch } from '@/data/search-state';
+import { changeFilters, clearAdvancedFilters, useSearch } from '@/data/search-state';
 import { commonMessages } from '@/messages/common';
 import { filterMessages as messages } from '@/messages/search';
 
@@ -136,7 +136,7 @@ export function FilterSheet({ index, count, onClosed }: { index: SearchIndex; co
               <Text role="heading" aria-level={2} variant="title">
                 {messages.title}
               </Text>
-              <Button kind="link" label={messages.clear} onPress={clearFilters} />
+              <Button kind="link" label={messages.clear} onPress={clearAdvancedFilters} />
             </Wrap>
             <Labelled label={messages.withdrawal}>
               <Options

@@ -15,6 +15,7 @@ import { saving } from '../kit/toast';
 import { Unread } from '../shell/problems';
 import { go } from '../shell/routes';
 import { Screen } from '../shell/screen';
+import { ActiveFilters } from './active-filters';
 import { MedicineList } from './medicine-list';
 import { SearchOutcome } from './search-outcome';
 import { SpeciesRow } from './species-row';
@@ -46,6 +47,7 @@ const Results = memo(function Results({ index, indications, query, species }: Pr
   const header = (
     <>
       <SpeciesRow table={index.species} chosen={species} onChoose={chooseSpecies} />
+      <ActiveFilters filters={{ species }} onRemove={() => chooseSpecies()} />
       {query.trim() === '' ? (
         <StateView icon={Stethoscope} title={messages.promptTitle} reason={messages.promptReason} />
       ) : (

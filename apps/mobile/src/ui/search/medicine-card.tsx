@@ -19,11 +19,12 @@ interface Props {
   onOpen: (id: string) => void;
   /** Why it is among the results, where its name does not say. */
   match?: string;
-  outsideFilters?: boolean;
+  /** Why it may not be what the vet wants. */
+  mark?: string;
 }
 
 /** The name is never cut: what tells two products apart, such as the weight band, comes last in it. */
-export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match, outsideFilters }: Props) {
+export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match, mark }: Props) {
   const { id, name, registrationNumber, holder, forms, substances, species, status, marketed } = medicine;
   const withdrawn = status !== 'authorised';
   const origin = joined([!marketed && !withdrawn && recordWords.marketed(false), ...forms.map(sentenceCase), holder]);
@@ -32,11 +33,11 @@ export const MedicineCard = memo(function MedicineCard({ medicine, onOpen, match
       <Card tone={withdrawn ? 'danger' : null} className="gap-1 px-3.5 py-2.5">
         <Text variant="strong">{name}</Text>
         {withdrawn && <Text variant="label">{recordWords.status[status]}</Text>}
-        {outsideFilters && (
+        {mark ? (
           <Text variant="label" colour="muted">
-            {searchMessages.outsideFilters}
+            {mark}
           </Text>
-        )}
+        ) : null}
         {match ? <Text colour="brand">{match}</Text> : null}
         {substances.length > 0 && <Text variant="small">{substances.join(' + ')}</Text>}
         {origin ? (

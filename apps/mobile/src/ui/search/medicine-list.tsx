@@ -2,6 +2,8 @@ import { countText, type SearchIndex } from '@vdr/catalogue';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { searchMessages } from '@/messages/search';
+
 import { List } from '../kit/list';
 import { SectionLabel, Text } from '../kit/text';
 import { MedicineCard } from './medicine-card';
@@ -45,7 +47,7 @@ export function MedicineList({ index, rows, onOpen, header, lettered = false, ma
               medicine={index.row(row)}
               onOpen={onOpen}
               match={matchOf?.(row)}
-              outsideFilters={isOutside?.(row)}
+              mark={isOutside?.(row) ? searchMessages.outsideFilters : undefined}
             />
           </View>
         );

@@ -1,4 +1,5 @@
 import { SEARCH_MODES, type SearchMode, type SearchResult, type SpeciesChoice } from '@vdr/catalogue';
+import { useIsFocused } from 'expo-router';
 import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -9,14 +10,14 @@ import { tabNames } from '@/messages/common';
 import { filterMessages, searchMessages as messages } from '@/messages/search';
 
 import { IconButton } from '../kit/button';
-import { Chip, Wrap } from '../kit/chip';
+
 import { SearchField } from '../kit/field';
-import { SlidersHorizontal, X } from '../kit/icons';
+import { SlidersHorizontal } from '../kit/icons';
 import { Segments } from '../kit/segments';
 import { saving } from '../kit/toast';
 import { go } from '../shell/routes';
 import { Screen } from '../shell/screen';
-import { activeFilters } from './active-filters';
+import { ActiveFilters, activeFilters } from './active-filters';
 import { FilterSheet } from './filter-sheet';
 import { MedicineList } from './medicine-list';
 import { SearchOutcome } from './search-outcome';
@@ -58,7 +59,7 @@ const Results = memo(function Results({ search, result }: { search: Search; resu
   const { query, mode, filters } = search;
   const reveal = useReveal(result, () => index.search(query, mode));
   const browsing = query.trim() === '';
-  const active = activeFilters(filters);
+
   const { nationalCode } = reveal.unfiltered ?? result;
   const open = useCallback(
     (id: string) => {
@@ -74,23 +75,13 @@ const Results = memo(function Results({ search, result }: { search: Search; resu
       <View className="pt-1">
         <SpeciesRow table={index.species} chosen={filters.species} onChoose={chooseSpecies} />
       </View>
-      <Wrap className="gap-x-2 px-4">
-        {active.map(({ key, label }) => (
-          <Chip
-            key={key}
-            icon={X}
-            label={label}
-            accessibleLabel={filterMessages.remove(label)}
-            onPress={() => changeFilters({ [key]: undefined })}
-          />
-        ))}
-      </Wrap>
+      <ActiveFilters filters={filters} onRemove={(key) => changeFilters({ [key]: undefined })} />
       <SearchOutcome
         result={result}
         reveal={reveal}
         browsing={browsing}
         onSuggestion={setQuery}
-        onClearFilters={active.length > 0 ? clearFilters : undefined}
+        onClearFilters={activeFilters(filters).length > 0 ? clearFilters : undefined}
         narrowMode={mode === 'all' ? undefined : { name: messages.modes[mode], onWiden: () => setMode('all') }}
       />
     </>
@@ -114,6 +105,9 @@ export function SearchScreen() {
   const search = useDeferredValue(useSearch());
   const result = useMemo(() => index.search(search.query, search.mode, search.filters), [index, search]);
   const [sheetOpen, setSheetOpen] = useState(false);
+
+  const focused = useIsFocused();
+  if (sheetOpen && !focused) setSheetOpen(false);
 
   function openSheet() {
     Keyboard.dismiss();

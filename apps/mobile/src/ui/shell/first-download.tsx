@@ -10,7 +10,7 @@ import { commonMessages } from '@/messages/common';
 import { Download, TriangleAlert, WifiOff } from '../kit/icons';
 import { StateView } from '../kit/states';
 import { Text } from '../kit/text';
-import { Page, Screen } from './screen';
+import { Page, Screen, type ScreenKind } from './screen';
 
 export function DownloadProgress({ progress }: { progress: Progress | null }) {
   const percent = progress?.total ? Math.floor((100 * progress.received) / progress.total) : 0;
@@ -33,11 +33,11 @@ export function DownloadProgress({ progress }: { progress: Progress | null }) {
   );
 }
 
-export function FirstDownload() {
+export function FirstDownload({ kind }: { kind: ScreenKind }) {
   const { failure, progress } = useCatalogueState();
   const offline = failure === 'offline' || failure === 'timeout' || failure === 'refused';
   return (
-    <Screen title={appName} kind="tab">
+    <Screen title={appName} kind={kind}>
       <Page>
         {failure ? (
           <StateView

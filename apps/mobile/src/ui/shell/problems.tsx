@@ -35,6 +35,17 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   );
 }
 
+/** One screen's failure leaves the tabs and the way back working. */
+export function ScreenCrash({ retry }: ErrorBoundaryProps) {
+  return (
+    <Screen title={appName} kind="detail">
+      <Page>
+        <Problem title={messages.crashTitle} reason={messages.crashReason} retry={retry} />
+      </Page>
+    </Screen>
+  );
+}
+
 export function NotFoundScreen() {
   return (
     <Screen title={appName} kind="detail">

@@ -6,10 +6,13 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { openApp } from '@/data/launch';
+import { takeOver, useSuperseded } from '@/data/platform/sole-instance';
 import { queryClient } from '@/data/query-client';
 import { useSetting } from '@/data/stored/settings';
 import { problemMessages } from '@/messages/common';
 
+import { Columns2 } from '../kit/icons';
+import { StateView } from '../kit/states';
 import { FONTS } from '../theme/fonts';
 import { Themed } from '../theme/theme';
 import { BareScreen } from './bare-screen';
@@ -34,10 +37,23 @@ function Launch() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const opened = useQuery({ queryKey: ['launch'], queryFn: () => openApp().then(() => true) });
   const accepted = useSetting('disclaimerAcceptedAt');
+  const superseded = useSuperseded();
   const ready = (fontsLoaded || fontError !== null) && !opened.isPending;
   useEffect(() => (ready ? SplashScreen.hide() : undefined), [ready]);
 
   if (!ready) return null;
+  if (superseded) {
+    return (
+      <BareScreen>
+        <StateView
+          icon={Columns2}
+          title={problemMessages.otherTabTitle}
+          reason={problemMessages.otherTabReason}
+          action={{ label: problemMessages.useHere, onPress: takeOver }}
+        />
+      </BareScreen>
+    );
+  }
   if (opened.isError) {
     return (
       <BareScreen>

@@ -5,7 +5,9 @@ import { router, type Href } from 'expo-router';
 import type { myDataMessages } from '@/messages/my-data';
 
 export type MyDataSegment = keyof typeof myDataMessages.segments;
-export type RecordParams = { id: string; cn?: string; especie?: string; categoria?: string };
+export type SpeciesParams = { especie?: string; categoria?: string };
+export type RecordParams = { id: string; cn?: string } & SpeciesParams;
+export type CalculatorParams = { id: string; medicamento?: string } & SpeciesParams;
 export type DocumentParams = { id: string; tipo?: string; pagina?: string };
 
 const DOCUMENT_NAMES: Record<DocType, string> = { spc: 'ficha-tecnica', leaflet: 'prospecto' };
@@ -15,10 +17,15 @@ export const docTypeFrom = ({ tipo }: DocumentParams): DocType => (tipo === DOCU
 export const pageFrom = ({ pagina = '' }: DocumentParams): number =>
   /^[1-9]\d{0,4}$/.test(pagina) ? Number(pagina) : 1;
 
-export function speciesFrom({ especie, categoria }: RecordParams, { species }: SearchIndex): SpeciesChoice | null {
+export function speciesFrom({ especie, categoria }: SpeciesParams, { species }: SearchIndex): SpeciesChoice | null {
   const category = species.find(({ code }) => code === categoria);
   if (category) return categoryChoice(category);
   return especie && officialGroups(species).includes(especie) ? groupChoice(especie) : null;
+}
+
+function speciesParams(species?: SpeciesChoice | null): SpeciesParams {
+  if (!species) return {};
+  return species.kind === 'group' ? { especie: species.name } : { categoria: species.species.code };
 }
 
 /** Closes whatever is stacked over the tabs, and shows one of them. */
@@ -35,22 +42,24 @@ export const go = {
   settings: () => router.navigate('/ajustes'),
   paywall: () => router.navigate('/suscripcion'),
   comparison: () => router.navigate('/comparar'),
-  atcvetGroup: (code: string) => router.push({ pathname: '/grupo/[codigo]', params: { codigo: code } }),
+  atcvetGroup: (code: string) => router.navigate({ pathname: '/grupo/[codigo]', params: { codigo: code } }),
 
   record(id: string, { species, nationalCode }: { species?: SpeciesChoice | null; nationalCode?: string } = {}) {
     const params: RecordParams = {
       id,
       ...(nationalCode && { cn: nationalCode }),
-      ...(species && (species.kind === 'group' ? { especie: species.name } : { categoria: species.species.code })),
+      ...speciesParams(species),
     };
-    router.push({ pathname: '/ficha/[id]', params });
+    router.navigate({ pathname: '/ficha/[id]', params });
   },
 
   document(id: string, docType: DocType, page: number | null = null) {
     const params: DocumentParams = { id, tipo: DOCUMENT_NAMES[docType], ...(page && { pagina: String(page) }) };
-    router.push({ pathname: '/documento/[id]', params });
+    router.navigate({ pathname: '/documento/[id]', params });
   },
 
-  calculator: (id: string, medicineId?: string) =>
-    router.push({ pathname: '/calculadora/[id]', params: { id, ...(medicineId && { medicamento: medicineId }) } }),
+  calculator(id: string, medicineId?: string, species?: SpeciesChoice | null) {
+    const params: CalculatorParams = { id, ...(medicineId && { medicamento: medicineId }), ...speciesParams(species) };
+    router.navigate({ pathname: '/calculadora/[id]', params });
+  },
 };

@@ -16,10 +16,12 @@ import { usePalette } from '../theme/theme';
 import { Banners } from './banners';
 import { go } from './routes';
 
+/** A tab has Ajustes in its header, a detail has a way back, and a modal has a cross and no tab bar under it. */
+export type ScreenKind = 'tab' | 'detail' | 'modal';
+
 interface Props {
   title: string;
-  /** A tab has Ajustes in its header, a detail has a way back, and a modal has a cross and no tab bar under it. */
-  kind: 'tab' | 'detail' | 'modal';
+  kind: ScreenKind;
   actions?: ReactNode;
   /** Pinned at the foot. */
   footer?: ReactNode;
@@ -86,6 +88,7 @@ export function Page({ ref, children }: PropsWithChildren<{ ref?: Ref<ScrollView
       ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       className="flex-1"
       contentContainerClassName="gap-4 p-4 pb-16"
     >

@@ -5,7 +5,9 @@ import { AppState } from 'react-native';
 import { refreshEntitlement } from '@/data/billing/entitlement';
 import { catchUp } from '@/data/launch';
 import { notifier } from '@/data/platform/notifier';
+import { stored } from '@/data/stored/store';
 
+import { preparePdfReader } from '../documents/pdf-reader';
 import { go } from './routes';
 
 const RECHECK_ACCESS_MS = 3_600_000;
@@ -14,6 +16,7 @@ const RECHECK_ACCESS_MS = 3_600_000;
 export function useLifecycle(): void {
   useEffect(() => {
     void catchUp();
+    if (stored().savedDoc.size > 0) preparePdfReader();
     const returns = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') void catchUp();

@@ -18,7 +18,7 @@ import { Loading, StateView } from '../kit/states';
 import { Text } from '../kit/text';
 import { showToast } from '../kit/toast';
 import { go } from '../shell/routes';
-import { Page, Screen } from '../shell/screen';
+import { Page, Screen, type ScreenKind } from '../shell/screen';
 import { LegalLinks } from './legal-links';
 import { PlanCard } from './plan-card';
 import { useRestore } from './use-restore';
@@ -47,7 +47,7 @@ function Pitch({ ended }: { ended: boolean }) {
 }
 
 /** A modal of its own, and also what a guarded screen shows in its place, with Mis datos a tab away. */
-export function Paywall({ kind }: { kind: 'tab' | 'modal' }) {
+export function Paywall({ kind }: { kind: ScreenKind }) {
   const access = useAccess();
   const entitlement = useEntitlement();
   const [planId, setPlanId] = useState<PlanId>('yearly');

@@ -1,0 +1,2 @@
+/** On a phone the PDF reader is part of the app. */
+export function preparePdfReader(): void {}
