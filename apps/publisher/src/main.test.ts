@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { cpSync, readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -10,6 +10,7 @@ import { readMeta, snapshotPath } from './published.ts';
 
 const folder = scratchFolder();
 const [older, newer] = [join(folder, 'older'), join(folder, 'newer')];
+const cutShort = join(folder, 'cut short');
 const jsonLines = ({ stdout }) =>
   stdout
     .trim()
@@ -24,6 +25,8 @@ beforeAll(async () => {
   agency.details[0].tiemposEspera = [period('Leche', '96', 'Horas')];
   agency.details[1].nregistro = '9950 ESP';
   await build(newer);
+  cpSync(older, cutShort, { recursive: true });
+  truncateSync(snapshotPath(cutShort, readMeta(cutShort)), 100);
 });
 afterAll(async () => {
   await agency.close();
@@ -86,6 +89,10 @@ describe.concurrent('the command line', () => {
   it.each([
     [['search', older, '--species', 'dragones', 'x'], /The groups are: .*Bovino/],
     [['show', older, '990'], /No medicine has the registration number "990"/],
+    [['show', older, '9901'], /Did you mean 9901 ESP\?/],
+    [['show', join(older, 'catalogue'), '9901 ESP'], /is the catalogue itself/],
+    [['diff', older, cutShort], /The catalogue in .*cut short cannot be read/],
+    [['serve', cutShort], /is not of the size that meta.json gives/],
     [['diff', older, folder], /No catalogue is published/],
     [['serve', older, '--port', '99999'], /port from 0 to 65535/],
   ])('explains bad input (%#)', async (args, message) => {

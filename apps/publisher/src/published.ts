@@ -1,5 +1,5 @@
 import { closeSync, existsSync, fstatSync, openSync, readFileSync, readSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 
 import {
   MAX_META_BYTES,
@@ -29,7 +29,14 @@ export const snapshotPath = (dir: string, meta: Pick<CatalogueMeta, 'version'>):
 export const rowsOf = ({ index }: Catalogue): MedicineRow[] =>
   Array.from({ length: index.size }, (_, row) => index.row(row));
 
+/** A build there would put its cache among the public files. */
+export function refuseCatalogueItself(dir: string): void {
+  if (basename(resolve(dir)) !== 'catalogue' || !existsSync(join(dir, 'meta.json'))) return;
+  throw new PublisherError(`${dir} is the catalogue itself. Give the folder that holds it: ${dirname(resolve(dir))}.`);
+}
+
 export function readMeta(dir: string): CatalogueMeta {
+  refuseCatalogueItself(dir);
   const path = metaPath(dir);
   if (!existsSync(path)) throw new PublisherError(`No catalogue is published in ${dir}: ${path} is missing.`);
   if (statSync(path).size > MAX_META_BYTES)
@@ -61,7 +68,11 @@ export async function withPublished<Result>(
   dir: string,
   use: (published: Published) => Promise<Result>,
 ): Promise<Result> {
-  const published = await openPublished(dir);
+  const published = await openPublished(dir).catch((cause: unknown) => {
+    throw cause instanceof SnapshotError
+      ? new PublisherError(`The catalogue in ${dir} cannot be read. ${cause.message}.`, { cause })
+      : cause;
+  });
   try {
     return await use(published);
   } finally {

@@ -1,8 +1,10 @@
 import { squeeze } from '@vdr/catalogue';
 import * as z from 'zod';
 
+// A terminal would obey control characters.
+const printable = z.string().transform((value) => value.replace(/(?![\t\n\r])\p{Cc}/gu, ' '));
 // The agency's API document and its replies disagree on types, so a text may come as a number and an item as a text.
-const anyText = z.union([z.string(), z.number()]).transform((value) => squeeze(String(value)));
+const anyText = z.union([printable, z.number()]).transform((value) => squeeze(String(value)));
 const text = anyText.refine((value) => value !== '', 'Empty text');
 const optionalText = anyText.nullish().transform((value) => value || null);
 const flag = z.boolean().nullish();
@@ -81,7 +83,7 @@ export const supplyRowSchema = z.object({
   fini: instant,
   ffin: instant,
   activo: flag,
-  observ: z.string().nullish(),
+  observ: printable.nullish(),
 });
 
 export const pageSchema = z.object({

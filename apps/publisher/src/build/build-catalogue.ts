@@ -7,7 +7,7 @@ import { docTextMembers } from '../documents/doc-text.ts';
 import { createLibrary } from '../documents/library.ts';
 import { createPdfPool } from '../documents/pdf-pool.ts';
 import { DEFAULT_RATE } from '../limits.ts';
-import { rowsOf } from '../published.ts';
+import { refuseCatalogueItself, rowsOf } from '../published.ts';
 import { cacheFolder, originOf } from './folders.ts';
 import { isMassLoss, readListing, refuseMassLoss } from './listing.ts';
 import { withLock } from './lock.ts';
@@ -118,6 +118,7 @@ async function runNight(options: BuildOptions, cache: string, lock: AbortSignal)
 
 /** Reads the agency and publishes its catalogue in `out`. If it throws, the published files are as they were. */
 export async function buildCatalogue(options: BuildOptions): Promise<BuildResult> {
+  refuseCatalogueItself(options.out);
   const source = options.source === undefined ? undefined : originOf(options.source);
   const cache = cacheFolder(options.out, options.cache, source ?? AGENCY_ORIGIN);
   const lost = new AbortController();

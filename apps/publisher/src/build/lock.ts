@@ -15,7 +15,10 @@ export async function withLock<Result>(
   lost: AbortController,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  await mkdir(folder, { recursive: true });
+  await mkdir(folder, { recursive: true }).catch((cause: NodeJS.ErrnoException) => {
+    const isFile = cause.code === 'EEXIST' || cause.code === 'ENOTDIR';
+    throw isFile ? new PublisherError(`${folder} cannot be a folder: a file is in its way.`, { cause }) : cause;
+  });
   const release = await lockfile
     .lock(folder, {
       lockfilePath: join(folder, '.build.lock'),

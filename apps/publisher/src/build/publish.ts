@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -66,15 +66,21 @@ async function startsAlike(path: string, content: SnapshotContent): Promise<bool
   return opening.equals(await buffer(createReadStream(path, { end: opening.length - 1 })));
 }
 
+/** The paths of the snapshots in `out`, newest first. */
+export async function snapshotsIn(out: string): Promise<string[]> {
+  const folder = catalogueFolder(out);
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  const paths = names.filter((name) => SNAPSHOT_NAME.test(name)).map((name) => join(folder, name));
+  const dated = await Promise.all(paths.map(async (path) => ({ path, at: (await stat(path)).mtimeMs })));
+  return dated.sort((a, b) => b.at - a.at).map(({ path }) => path);
+}
+
 /** Older versions stay for a while, so that a download under way can finish. */
 export async function removeOldVersions(out: string, current: CatalogueMeta): Promise<void> {
   const folder = catalogueFolder(out);
-  const names = await readdir(folder);
-  const older = names.filter((name) => SNAPSHOT_NAME.test(name) && name !== snapshotFileName(current));
-  const dated = await Promise.all(older.map(async (name) => ({ name, at: (await stat(join(folder, name))).mtimeMs })));
-  const expired = dated.sort((a, b) => b.at - a.at).slice(KEPT_VERSIONS - 1);
-  for (const name of [...expired.map((each) => each.name), ...names.filter((each) => DRAFT_NAME.test(each))])
-    await rm(join(folder, name));
+  const older = (await snapshotsIn(out)).filter((path) => path !== snapshotPath(out, current));
+  const drafts = (await readdir(folder)).filter((name) => DRAFT_NAME.test(name)).map((name) => join(folder, name));
+  for (const path of [...older.slice(KEPT_VERSIONS - 1), ...drafts]) await rm(path);
 }
 
 /** Writes the snapshot, and then `meta.json`. Until that last step, phones see the previous catalogue whole. */

@@ -61,6 +61,19 @@ describe('a reply', () => {
     expect(map({ tiemposEspera: [row] }).withdrawalPeriods).toMatchObject([expected]);
   });
 
+  it('holds one period where two rows differ only in how the figure is written', () => {
+    const amounts = (...list) =>
+      map({ tiemposEspera: list.map((each) => period('Carne', each, 'Días')) }).withdrawalPeriods.map(
+        (row) => row.amount,
+      );
+    expect(amounts('7', '7.0', 7)).toHaveLength(1);
+    expect(amounts('1.500', '1,5', 'ver texto')).toHaveLength(3);
+  });
+
+  it('loses the control characters that a terminal would obey', () => {
+    expect(map({ nombre: 'INVENTOL\u001b[2J\u009b 5\u0000mg' }).name).toBe('INVENTOL [2J 5 mg');
+  });
+
   it('is unreadable where a species has no name, which would pass for all species', () => {
     expect(() => parsed({ tiemposEspera: [{ especie: { id: 2 }, cantidad: '0' }] })).toThrow(/tiemposEspera.0.especie/);
   });

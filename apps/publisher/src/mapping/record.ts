@@ -1,4 +1,12 @@
-import { medicineId, type Dose, type RecordContent, type ShelfLife, type Species, type Term } from '@vdr/catalogue';
+import {
+  amountValue,
+  medicineId,
+  type Dose,
+  type RecordContent,
+  type ShelfLife,
+  type Species,
+  type Term,
+} from '@vdr/catalogue';
 
 import type { NomenclatorFact } from '../agency/nomenclator.ts';
 import type { Detail, Item, SupplyRow } from '../agency/replies.ts';
@@ -32,6 +40,12 @@ export interface MappingInput {
 const wordOf = (item: Item | null | undefined) => item?.nombre ?? null;
 const wordsOf = (items: Item[]) => canonical(items.map(({ nombre }) => nombre));
 const byTerm = <Row extends Term>(rows: Row[]) => canonical(rows, ({ term }) => term);
+
+/** "7" and "7.0" in rows that are otherwise alike are one period. */
+function withoutRepeats(periods: RecordContent['withdrawalPeriods']): RecordContent['withdrawalPeriods'] {
+  const keys = periods.map((row) => JSON.stringify({ ...row, amount: amountValue(row.amount ?? '') ?? row.amount }));
+  return periods.filter((_, i) => keys.indexOf(keys[i] as string) === i);
+}
 
 /** The agency lists a code's ancestors beside it. */
 function atcvetOf({ atcs }: Detail): Pick<RecordContent, 'atcvetCodes' | 'atcvetLabels'> {
@@ -93,16 +107,18 @@ export function mapRecord(detail: Detail, { species, facts, supply, last, pageOr
         frequency: frecuencia ? { label: frecuencia.nombre, rank: frecuencia.id ?? UNRANKED_FREQUENCY } : null,
       })),
     ),
-    withdrawalPeriods: canonical(
-      detail.tiemposEspera.map((row) => ({
-        speciesCode: codeOf(row.especie),
-        tissue: wordOf(row.tejido),
-        amount: row.cantidad,
-        unit: wordOf(row.unidadTiempo),
-        route: wordOf(row.viaAdministracion),
-        form: wordOf(row.formaFarmaceutica),
-      })),
-      ({ tissue, route, form, amount }) => [tissue, route, form, amount].join(' '),
+    withdrawalPeriods: withoutRepeats(
+      canonical(
+        detail.tiemposEspera.map((row) => ({
+          speciesCode: codeOf(row.especie),
+          tissue: wordOf(row.tejido),
+          amount: row.cantidad,
+          unit: wordOf(row.unidadTiempo),
+          route: wordOf(row.viaAdministracion),
+          form: wordOf(row.formaFarmaceutica),
+        })),
+        ({ tissue, route, form, amount }) => [tissue, route, form, amount].join(' '),
+      ),
     ),
   };
   const packs = packsOf(detail);
