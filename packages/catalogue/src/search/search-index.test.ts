@@ -34,6 +34,8 @@ describe('strengths', async () => {
     ['cordial 5,0 mg', [2]],
     ['cordial 5 kg', [1]],
     ['cordial 2.5', [1]],
+    ["cordial 2'5", [1]],
+    ['cordial 3´6 mg', [4]],
     ['cordial 3.6mg', [4]],
     ['cordial 50mg/ml', [3]],
     ['cordial 5 %', [3]],
@@ -50,26 +52,44 @@ describe('strengths', async () => {
     expect([...query].map((_, i) => query.slice(0, i + 1)).filter((start) => find(start).length === 0)).toEqual([]);
   });
 
-  test.each(['cordial 25 mg', 'cordial 100 mg', 'cordial 400 mg'])('"%s" finds no other strength', (query) => {
-    expect(find(query)).toEqual([]);
-  });
+  test.each([
+    ['cordial 0,4 mg', [6]],
+    ['cordial .4 mg', [6]],
+    ['cordial 1056 mg', [8]],
+    ['cordial 0,005 g', [2]],
+  ])('"%s" is the same mass in another unit', (query, expected) => expect(find(query)).toEqual(expected));
+
+  test.each(['cordial .5', 'cordial 25 mg', 'cordial 100 mg', 'cordial 400 mg'])(
+    '"%s" finds no other strength',
+    (query) => {
+      expect(find(query)).toEqual([]);
+    },
+  );
 });
 
 describe('codes and numbers', async () => {
   const { index, find } = await indexOf([
     { registrationNumber: '12 ESP', packs: [pack('700001'), pack('700002')] },
-    { registrationNumber: '123 ESP', name: 'OTROL 12 mg ESPUMA', packs: [pack('150000')] },
+    { registrationNumber: '123 ESP', name: 'OTROL 12 mg ESPUMA EUFORIA 7 13 154', packs: [pack('150000')] },
     { registrationNumber: 'EU/7/13/154/032', name: 'TERCIOL 150.000 UI' },
   ]);
 
-  test.each(['700002', '700 002', '700.002', '700002.4', '7000024', 'CN 700002', 'c.n.: 700002', '8470007000024'])(
-    '"%s" is a national code',
-    (query) => {
-      for (const mode of ['code', 'all']) {
-        expect([find(query, mode), index.search(query, mode).nationalCode]).toEqual([[12], '700002']);
-      }
-    },
-  );
+  test.each([
+    '700002',
+    '700 002',
+    '700.002',
+    '700002.4',
+    '7000024',
+    'CN 700002',
+    'c.n.: 700002',
+    '8470007000024',
+    '(01)08470007000024',
+    'C.N. 700002.4 O',
+  ])('"%s" is a national code', (query) => {
+    for (const mode of ['code', 'all']) {
+      expect([find(query, mode), index.search(query, mode).nationalCode]).toEqual([[12], '700002']);
+    }
+  });
 
   test.each(['70000', '70000245', 'inventol'])('"%s" is refused as a national code', (query) => {
     expect(index.search(query, 'code')).toMatchObject({ rows: [], refusal: 'notANationalCode' });
@@ -89,6 +109,9 @@ describe('codes and numbers', async () => {
     [' 12 ESP ', 12],
     ['12esp', 12],
     ['12-Esp', 12],
+    ['Nº reg. 0012 ESP', 12],
+    ['número de registro: 12 ESP', 12],
+    ['UE/7/13/154/032', 7],
     ['eu 7 13 154 032', 7],
   ])('"%s" is a registration number', (query, expected) => {
     expect([find(query, 'registration'), find(query)]).toEqual([[expected], [expected]]);
@@ -96,7 +119,8 @@ describe('codes and numbers', async () => {
 
   test('part of a registration number finds nothing, but the whole is offered', () => {
     expect(index.search('12', 'registration')).toMatchObject({ rows: [], suggestions: ['12 ESP'] });
-    expect(find('EU/7/13/154', 'registration')).toEqual([]);
+    for (const mode of ['registration', 'all'])
+      expect(index.search('EU/7/13/154', mode)).toMatchObject({ rows: [], suggestions: ['EU/7/13/154/032'] });
   });
 
   test('a query past the limit is refused', () => {

@@ -6,10 +6,10 @@ import { rank, rankedRows, type Match, type Ranking } from './engine/match.ts';
 import { textSearch } from './engine/text-search.ts';
 import { openVocabulary } from './engine/vocabulary.ts';
 import { atcvetCodeOfFacet, FACET, filterReader } from './facets.ts';
-import { nationalCodeOf, registrationKey } from './identifiers.ts';
+import { isStartOfNumber, nationalCodeOf, plainRegistrationKey, registrationKey } from './identifiers.ts';
 import { tokensOf } from './language/tokens.ts';
 import { rowReader, substanceSetOf } from './row-reader.ts';
-import { hasRow, isEmpty, noBits, type Bits } from './store/bits.ts';
+import { hasRow, noBits, type Bits } from './store/bits.ts';
 import { openKeyTable, type StoredTable } from './store/key-table.ts';
 import { lazy } from './store/lazy.ts';
 import { openNumberTable } from './store/number-table.ts';
@@ -65,15 +65,18 @@ export function openSearchIndex(text: string): SearchIndex {
   /** "1553" is not "1553 ESP", but it is what its user means. */
   const numbersStartingWith = (key: string) =>
     (/\d/.test(key) ? keysWithPrefix(registrations().keys, key) : [])
-      .filter((each) => /^[a-z]+$/.test(each.slice(key.length)))
+      .filter((each) => isStartOfNumber(key, each))
       .flatMap(registrations().rowsOf)
       .slice(0, MAX_SUGGESTED_NUMBERS)
       .map((each) => row(each).registrationNumber);
 
   function byRegistration(query: string, allowed?: Bits): SearchResult {
     const key = registrationKey(query);
-    const bits = registrations().withAny([key]);
-    return isEmpty(bits) ? resultOf(NOTHING, numbersStartingWith(key)) : resultOf(rankBits(bits, allowed));
+    const plain = plainRegistrationKey(key);
+    const known = [key, plain].find((each) => registrations().rowsOf(each).length > 0);
+    return known === undefined
+      ? resultOf(NOTHING, numbersStartingWith(plain))
+      : resultOf(rankBits(registrations().withAny([known]), allowed));
   }
 
   function byCode(query: string, allowed?: Bits): SearchResult {
@@ -94,7 +97,9 @@ export function openSearchIndex(text: string): SearchIndex {
   function byAnything(query: string, allowed?: Bits): SearchResult {
     const hasDigit = DIGIT.test(query);
     const registered = hasDigit ? byRegistration(query, allowed) : undefined;
-    if (registered && foundAny(registered)) return registered;
+    // Read as words, "EU/2/13/154" would find a vaccine by its strains' numbers.
+    const lacksItsPack = registered?.suggestions[0]?.startsWith('EU/');
+    if (registered && (foundAny(registered) || lacksItsPack)) return registered;
     const coded = hasDigit ? byCode(query, allowed) : undefined;
     if (coded && foundAny(coded)) return withSameNumber(coded, query, allowed);
     const worded = byWordsIn('all', query, allowed);

@@ -25,6 +25,10 @@ const PRODUCTS = [
   ['SOLANO TRI-ACT', ['CEFALEXINA MONOHIDRATO'], ['Perros']],
   ['TIROFIN', ['TIAMAZOL'], ['Gatos']],
   ['UBRECOL', ['GONADOTROPINA CORIONICA EQUINA'], ['Ovino']],
+  ['WYN-A-DEL', ['RETINOL', 'COLECALCIFEROL', 'ALFA-TOCOFERILO ACETATO'], ['Conejos']],
+  ['YESAL', ['SODIO CLORURO', 'ALUMINIO', 'GLUCOSA MONOHIDRATO'], ['Conejos']],
+  ['ANTE-ZURCIL', ['BUTILESCOPOLAMINA BROMURO'], ['Conejos']],
+  ['ZURCIL', ['PROTEINA Z RECOMBINANTE DE LEISHMANIA INVENTADA'], ['Conejos']],
   ['VERDIMEL', [], ['Abejas'], ['ZUMBAFIN']],
 ];
 
@@ -54,6 +58,16 @@ const KINDS = {
     'rabifin l 4': 'RABIFIN',
     'alfa mox': 'ALFAMOX',
     triact: 'SOLANO',
+    wynadel: 'WYN-A-DEL',
+    'Fulgor™ gatos': 'FULGOR',
+    zurcil: 'ZURCIL ANTE-ZURCIL',
+  },
+  'a salt that the agency leaves out': {
+    'fenobarbital sódico': 'PAUSAL',
+    'phenobarbital sodium': 'PAUSAL',
+    'pentobarbital sódico': 'NOCTAL',
+    'enrofloxacino sódico solución': 'ENROFIX',
+    'cloruro sódico': 'YESAL',
   },
   spelling: {
     enrofloxacina: 'ENROFIX',
@@ -84,6 +98,12 @@ const KINDS = {
     'pastillas de amoxicilina': 'BICLAVO',
     'vacuna contra la rabia': 'RABIFIN',
     pmsg: 'UBRECOL',
+    amoxiclavulánico: 'BICLAVO',
+    'vitamina AD3E': 'WYN-A-DEL',
+    'n-butilbromuro de hioscina': 'ANTE-ZURCIL',
+    'vacuna leishmania': 'ZURCIL',
+    'irivit vitamina b12': 'IRIVIT',
+    'biclavo comps': 'BICLAVO',
   },
   'species words, with names first': {
     cerdos: 'KINOPEN ALFAMOX',
@@ -97,7 +117,7 @@ const KINDS = {
     dexmedetomidina: 'DORMIDEX',
     'vitamina B1': 'JOVITAL',
     tiamina: 'JOVITAL',
-    vacuna: 'RABIFIN',
+    vacuna: 'RABIFIN ZURCIL',
   },
 };
 
@@ -120,6 +140,9 @@ test.each([
   'metamizol',
   'vitamina C',
   'estreptomicina',
+  'cloruro potásico',
+  'sulfato de aluminio',
+  'xilacina sódica',
   'zzqqxx',
   '(*[\\',
 ])('"%s" finds no other drug in its place', (query) => expect(brands(query)).toEqual([]));
@@ -134,6 +157,8 @@ test.each([
   }
 });
 
+test('a salt may come before its substance', () => expect(brands('sulfato de ketamina')).toEqual(['QUIETAL']));
+
 test('each mode keeps to its own field', () => {
   expect([brands('amoxicilina', 'name'), brands('alfamox', 'substance')]).toEqual([[], []]);
   expect([brands('alfamox', 'name'), brands('metimazol', 'substance')]).toEqual([['ALFAMOX'], ['TIROFIN']]);
@@ -141,7 +166,7 @@ test('each mode keeps to its own field', () => {
 
 test('from the first letter, brands come before substances, and those before other words', () => {
   expect(brands('f')).toEqual(['FULGOR', 'HEMOFIX', 'PAUSAL']);
-  expect(brands('l')).toEqual(['LUMIXIL', 'RABIFIN']);
+  expect(brands('l')).toEqual(['LUMIXIL', 'RABIFIN', 'ZURCIL']);
 });
 
 describe('suggestions', () => {

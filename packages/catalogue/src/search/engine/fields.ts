@@ -38,7 +38,7 @@ const costs = (whole: number, variant: number, prefix: number, variantPrefix: nu
 export const COSTS: Record<Field, FieldCosts> = {
   [FIELD.brand]: costs(0, 2, 3, 9),
   [FIELD.substance]: costs(0, 1, 4, 9),
-  [FIELD.name]: costs(0, 2, 5, 10),
+  [FIELD.name]: costs(1, 2, 5, 10),
   [FIELD.substanceDetail]: costs(1, 2, 6, 10),
   [FIELD.substanceSynonym]: costs(1, 2, 7, 11, true),
   [FIELD.nameSynonym]: costs(3, 4, 8, 11, true),

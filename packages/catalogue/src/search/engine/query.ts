@@ -1,5 +1,12 @@
-import { canonicalNumber, strengthKey, unitOf, unitsStartingWith, writtenNumber } from '../language/strengths.ts';
-import { FILLERS, isNumber, isWord, PLAIN_SALTS, vitaminStartKey } from '../language/tokens.ts';
+import {
+  canonicalNumber,
+  sameMassKeys,
+  strengthKey,
+  unitOf,
+  unitsStartingWith,
+  writtenNumber,
+} from '../language/strengths.ts';
+import { FILLERS, isNumber, isWord, PLAIN_SALTS, saltlessKey, TELLING_SALTS } from '../language/tokens.ts';
 import { allBits } from '../store/bits.ts';
 import { ABSENT } from './fields.ts';
 import { both, costlier, either, type Match } from './match.ts';
@@ -9,6 +16,8 @@ const WHOLE: Reach = { prefixes: 'none', variants: 'none' };
 const PREFIX: Reach = { prefixes: 'all', variants: 'none' };
 const MIN_HIDDEN_PREFIX = 3;
 const MIN_GLUED_WORD = 3;
+const MIN_SALTED_WORD = 3;
+const SALT_WORDS = [...TELLING_SALTS];
 const OPTIONAL_WORDS = [...FILLERS, ...PLAIN_SALTS];
 
 export const isOptional = (token: string): boolean => FILLERS.has(token) || PLAIN_SALTS.has(token);
@@ -52,7 +61,7 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
   function single(token: string, role: Role): Match {
     const unfinished = role === 'unfinished';
     if (isNumber(token)) return number(token, unfinished);
-    if (!isWord(token)) return either(find(token, WHOLE), unfinished ? find(vitaminStartKey(token), WHOLE) : []);
+    if (!isWord(token)) return find(token, unfinished ? PREFIX : WHOLE);
     const match = find(token, {
       prefixes: unfinished || token.length >= MIN_HIDDEN_PREFIX ? 'all' : 'shown',
       variants: unfinished ? 'all' : 'long',
@@ -71,6 +80,7 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
     const tied = units.map((each) => find(strengthKey(value, each), WHOLE));
     // A written "1.056" may be the decimal "1,056".
     if (unit && /\.\d{3}$/.test(token)) tied.push(find(strengthKey(token, unit), WHOLE));
+    if (unit) tied.push(...sameMassKeys(value, unit).map((key) => costlier(find(key, WHOLE), 1)));
     const bare = costlier(find(strengthKey(value), WHOLE), ABSENT);
     const mayBeAWord = !unit || (role === 'unfinished' && word.length === 1 && isWord(word));
     const apart = mayBeAWord ? costlier(both(number(token, false), single(word, role)), 1) : [];
@@ -84,6 +94,17 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
     const asOne = find(first + second, isNumber(second) && role !== 'unfinished' ? WHOLE : PREFIX);
     const apart = both(single(first, isOptional(first) ? 'optional' : 'required'), single(second, role));
     return either(asOne, costlier(apart, 1));
+  }
+
+  /** The rows that give the substance before or after a salt with no salt at all. */
+  function saltless(tokens: readonly string[], at: number): Match {
+    const beside = [tokens[at - 1], tokens.slice(at + 1).find((token) => !FILLERS.has(token))];
+    const words = beside.flatMap((word) =>
+      word && word.length >= MIN_SALTED_WORD && isWord(word)
+        ? [word, ...vocabulary.variantsOf(word).map((variant) => variant.word)]
+        : [],
+    );
+    return costlier(either(...words.map((word) => find(saltlessKey(word), PREFIX))), ABSENT);
   }
 
   // While typing, all parts but the last are those of the query before.
@@ -127,7 +148,10 @@ export function queryReader(vocabulary: Vocabulary): (tokens: readonly string[],
       if (role === 'optional' && at < last && FILLERS.has(token)) continue;
       const match = recall(`${token} ${role}`, () => single(token, role));
       const mayBeOptional = role === 'unfinished' && at > 0 && OPTIONAL_WORDS.some((word) => word.startsWith(token));
-      matches.push(mayBeOptional ? either(match, absent) : match);
+      const mayBeSalt =
+        role === 'unfinished' ? SALT_WORDS.some((word) => word.startsWith(token)) : TELLING_SALTS.has(token);
+      if (mayBeOptional) matches.push(either(match, absent));
+      else matches.push(mayBeSalt ? either(match, saltless(tokens, at)) : match);
     }
     return matches;
   };

@@ -31,3 +31,14 @@ export const unitsStartingWith = (start: string): string[] =>
 
 /** A number tied to its unit, or to none. It sorts apart from plain numbers, so their prefixes never reach it. */
 export const strengthKey = (number: string, unit = ''): string => `=${number}${unit}`;
+
+const MICROGRAMS: Partial<Record<string, number>> = { mcg: 1, mg: 1e3, g: 1e6 };
+
+/** The keys of the same mass in the other units: 0,2 mg is 200 microgramos. */
+export function sameMassKeys(number: string, unit: string): string[] {
+  const micrograms = Number(number) * (MICROGRAMS[unit] ?? NaN);
+  if (!(micrograms > 0)) return [];
+  return (unit === 'mg' ? ['mcg', 'g'] : ['mg']).map((other) =>
+    strengthKey(String(Number((micrograms / (MICROGRAMS[other] as number)).toPrecision(12))), other),
+  );
+}

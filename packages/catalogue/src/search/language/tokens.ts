@@ -1,6 +1,9 @@
 import { fold } from '../../fold.ts';
 
 const PLAIN_TEXT = /^[ -~]*$/;
+// Decimals as they are written by hand: "1'25", and ".5", which must never be read as 5.
+const HAND_DECIMAL = /(\d)['`´’](?=\d)|(^|\s)[.,](?=\d)/g;
+const withComma = (_: string, digit?: string, space = '') => `${digit ?? `${space}0`},`;
 const GREEK: Record<string, string> = { α: 'alfa ', β: 'beta ', γ: 'gamma ', μ: 'mc' };
 // The number is part of the vitamin's name only where it is one that exists, and not the start of a strength.
 const VITAMIN =
@@ -10,7 +13,10 @@ const TOKEN = /vit:[a-z]\d*|\d+(?:[.,]\d+)*|[a-z]+|%/g;
 
 /** The words and numbers of a text. "Vitamina B 12" is the one token `vit:b12`, since each part means little alone. */
 export function tokensOf(text: string): string[] {
-  const plain = PLAIN_TEXT.test(text) ? text.toLowerCase() : fold(text).replace(/[αβγμ]/g, (char) => GREEK[char] ?? '');
+  const typed = text.replace(HAND_DECIMAL, withComma);
+  const plain = PLAIN_TEXT.test(typed)
+    ? typed.toLowerCase()
+    : fold(typed.replace(/™/g, ' ')).replace(/[αβγμ]/g, (char) => GREEK[char] ?? '');
   if (!/vit|\s000/.test(plain)) return plain.match(TOKEN) ?? [];
   const marked = plain
     .replace(/\s+/g, ' ')
@@ -35,3 +41,15 @@ export const PLAIN_SALTS = new Set(
   `besilato clorhidrato dihidrato embonato hcl hemihidrato hiclato hidrocloruro hydrochloride maleato monohidrato
   pamoato tartrato trihidrato`.split(/\s+/),
 );
+
+/**
+ * Salts that tell one product from another, or that are the drug itself, as in "cloruro sódico". A row may lack one
+ * only if it gives the substance beside it with no salt at all.
+ */
+export const TELLING_SALTS = new Set(
+  `calcica calcico calcio citrato fosfato magnesica magnesico magnesio mesilato potasica potasico potasio sodica sodico
+  sodio sodium sulfato`.split(/\s+/),
+);
+
+/** The key of a substance that is given with no salt. It sorts apart from the words. */
+export const saltlessKey = (word: string): string => `~${word}`;

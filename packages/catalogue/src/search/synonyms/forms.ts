@@ -6,7 +6,7 @@ pipeta, spot on, unción dorsal puntual
 unción dorsal puntal > pipeta, spot on
 pour on, unción dorsal continua
 comprimidos, pastillas, tabletas, tablets
-comprimidos > píldoras, cpr
+comprimidos > píldoras, cpr, comps
 masticables, chewable
 sabor, palatables, apetitosos, aromatizados, saborizados
 inyectable > inyección, injection

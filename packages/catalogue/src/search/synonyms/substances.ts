@@ -25,6 +25,7 @@ fenoximetilpenicilina > penicilina V
 benzatina > benzatínica
 bencilpenicilina procaína > procaínica
 butilescopolamina, butilhioscina, butilbromuro de hioscina, butilbromuro de escopolamina
+butilescopolamina, butilhioscina > n-butilbromuro
 escopolamina, hioscina
 butóxido de piperonilo > pbo
 ciclosporina > ciclosporina A
@@ -114,6 +115,12 @@ symphytum > consuelda
 chelidonium > celidonia
 sulfur > azufre
 phosphorus > fósforo
+`;
+
+/** Names for several substances of one medicine. */
+export const COMBINATIONS = `
+amoxicilina clavulánico > amoxiclavulánico, amoxiclav, coamoxiclav
+vitamina A vitamina D3 vitamina E > vitamina AD3E
 `;
 
 export const SALTS = `
