@@ -4,7 +4,7 @@ import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
-import { MAX_SNAPSHOT_BYTES, metaSchema, snapshotFileName, type CatalogueMeta } from '@vdr/catalogue';
+import { MAX_SNAPSHOT_BYTES, metaSchema, type CatalogueMeta } from '@vdr/catalogue';
 import { encodeOpening, writeSnapshot, type SnapshotContent } from '@vdr/catalogue/publishing';
 import writeFileAtomic from 'write-file-atomic';
 
