@@ -98,6 +98,16 @@ describe('a detail that fails', () => {
 });
 
 describe('an SPC that cannot be read', () => {
+  it('is marked as superseded from the night its date moves until it is read', async () => {
+    const { agency, build } = await setUp();
+    await build();
+    agency.details[0].docs = [spcLink(FIRST_EDITION + DAY)];
+    const marks = [];
+    for (const documents of [false, false, true])
+      marks.push((await build({ documents })).first.editions.spc.superseded);
+    expect(marks).toEqual([true, true, undefined]);
+  });
+
   it('keeps its edition, text and quotes where only the cache was lost', async () => {
     const { agency, build, cache } = await setUp();
     const good = await build();

@@ -69,9 +69,15 @@ export async function withEditions(
       before?.fileHash && before.fileHash !== reading?.fileHash
         ? sources.library.readingOf(type, before.fileHash)
         : undefined;
+    const superseded = before?.fileHash && (before.superseded ?? before.publishedAt !== publishedAt);
     editions[type] = reading
       ? { publishedAt, fileHash: reading.fileHash, revision: revisionOf(reading, before, lastReading?.words) }
-      : { publishedAt, fileHash: before?.fileHash ?? null, revision: before?.revision ?? null };
+      : {
+          publishedAt,
+          fileHash: before?.fileHash ?? null,
+          revision: before?.revision ?? null,
+          ...(superseded && { superseded }),
+        };
 
     if (type !== 'spc') continue;
     const stillCurrent =

@@ -30,7 +30,9 @@ export function recordText(record: RecordContent, reading: Reading & { fictitiou
       joined(recordFlags(record)),
     ],
     titled(withdrawal.title, [
-      ...withdrawal.rows.flatMap((row) => row.cells.map((cell) => `${row.label} · ${cell.label}: ${cellText(cell)}`)),
+      ...withdrawal.rows.flatMap((row) =>
+        row.cells.map((cell) => joined([`${row.label} · ${cell.label}: ${cellText(cell)}`, cell.note], '. ')),
+      ),
       ...quoteLines(withdrawal.quote),
     ]),
     ...sections.map(({ title, blocks, quote }) => titled(title, [...blocks.flatMap(blockLines), ...quoteLines(quote)])),

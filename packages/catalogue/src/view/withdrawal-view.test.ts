@@ -36,6 +36,16 @@ describe('a stated period', () => {
     expect(cells({ withdrawalPeriods: [period('Bovino', 'Carne', amount, unit)] })['Bovino · Carne']).toBe(text);
   });
 
+  test.each([
+    ['-1', 'Días'],
+    ['-', null],
+    ['1.500', 'Horas'],
+    ['7', null],
+  ])('%s %s points to the SPC', (amount, unit) => {
+    const [row] = withdrawalView(record({ withdrawalPeriods: [period('Bovino', 'Carne', amount, unit)] }));
+    expect([row.tone, row.cells[0].note]).toEqual(['caution', 'Comprueba este dato en la ficha técnica.']);
+  });
+
   test('shows even for a food that the species does not give', () => {
     const fields = { targets: ['Porcino'], withdrawalPeriods: [period('Porcino', 'Leche', '3', 'Días')] };
     expect(cells(fields)['Porcino · Leche']).toBe('3 días');
@@ -44,6 +54,8 @@ describe('a stated period', () => {
   test('is never merged with another in the same cell', () => {
     const withdrawalPeriods = [period('Bovino', 'Leche', '36', 'Horas'), period('Bovino', 'Leche', '45', 'Días')];
     expect(cells({ withdrawalPeriods })['Bovino · Leche']).toBe('36 horas (1,5 días); 45 días');
+    const notes = withdrawalView(record({ withdrawalPeriods }))[0].cells.map(({ note }) => note);
+    expect(notes).toEqual([null, expect.stringContaining('varios plazos'), null]);
   });
 
   test('is kept for another tissue, for no tissue, and for a species that is no target', () => {

@@ -24,6 +24,8 @@ export interface WithdrawalValueView {
 export interface WithdrawalCellView {
   label: string;
   values: WithdrawalValueView[];
+  /** Set where a value is no plain period, or nothing on the record tells two of them apart. */
+  note: string | null;
 }
 
 export interface WithdrawalRowView {
@@ -48,6 +50,14 @@ function toneOf(values: WithdrawalValue[]): Tone | null {
   if (values.some((value) => value.state === 'stated' && periodDays(value) !== 0)) return 'caution';
   if (has('missing')) return 'missing';
   return has('stated') ? 'clear' : null;
+}
+
+function noteOn(values: WithdrawalValue[], views: WithdrawalValueView[]): string | null {
+  if (new Set(views.map(({ use }) => use)).size < views.length) return words.severalValues;
+  const unreadable = values.some(
+    (value) => value.state === 'stated' && (amountValue(value.amount) === null || value.unit === null),
+  );
+  return unreadable ? words.unreadable : null;
 }
 
 /** The withdrawal table in words. */
@@ -79,7 +89,8 @@ export function withdrawalView(record: RecordContent): WithdrawalRowView[] {
     tone: toneOf(cells.flatMap(({ values }) => values)),
     cells: cells.map(({ tissue, otherName, values }) => {
       const label = otherName ?? words.tissue[tissue];
-      return { label, values: values.map((value) => valueView(value, label)) };
+      const views = values.map((value) => valueView(value, label));
+      return { label, values: views, note: noteOn(values, views) };
     }),
   }));
 }

@@ -35,6 +35,8 @@ export const withdrawalWords = {
   noSpecies: 'Especie no indicada',
   noRoute: 'vía no indicada',
   noForm: 'forma no indicada',
+  unreadable: 'Comprueba este dato en la ficha técnica.',
+  severalValues: 'Hay varios plazos. La ficha técnica dice cuál se aplica.',
   missing: 'No consta: consulte la ficha técnica',
   notApplicable: 'No procede',
   barred: 'No destinar a consumo humano',

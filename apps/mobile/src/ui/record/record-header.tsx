@@ -42,11 +42,13 @@ export function RecordHeader({ record, reading }: { record: MedicineRecord; read
           {joined([...record.forms.map(sentenceCase), species.join(', '), record.holder])}
         </Text>
       </View>
-      <Wrap className="gap-1.5">
-        {substances.map((substance) => (
-          <Tag key={substance} label={substance} />
-        ))}
-      </Wrap>
+      {substances.length > 0 && (
+        <Wrap className="gap-1.5">
+          {substances.map((substance) => (
+            <Tag key={substance} label={substance} />
+          ))}
+        </Wrap>
+      )}
       <Text variant="smallStrong" colour="brand">
         {joined(recordFlags(record))}
       </Text>

@@ -48,6 +48,7 @@ export function WithdrawalTable({ rows }: { rows: WithdrawalRowView[] }) {
               </View>
             </View>
           ))}
+          {cell.note ? <Text variant="smallStrong">{cell.note}</Text> : null}
         </View>
       ))}
     </Card>
