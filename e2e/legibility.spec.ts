@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { scaleText } from '../scripts/browser.ts';
-import { expect, test, tour } from './fixtures.ts';
+import { expect, shown, test, tour } from './fixtures.ts';
 
 /** Runs in the page. What a vet would find cut, run together or too small to tap on the screen in view. */
 function layoutFaults() {
@@ -83,42 +83,49 @@ test('the layout check sees each kind of fault', async ({ page }) => {
   ]);
 });
 
-const LARGEST_TEXT = [320, 390].flatMap((width) =>
-  ['light', 'dark'].map((colorScheme) => ({ width, colorScheme, scale: 2 })),
-);
-
-// Targets are at their smallest with the usual text size.
-for (const { width, colorScheme, scale } of [...LARGEST_TEXT, { width: 320, colorScheme: 'light', scale: 1 }]) {
-  test.describe(() => {
-    test.use({ viewport: { width, height: width === 320 ? 640 : 844 }, colorScheme });
-
-    test(`acceptance 11: every screen at ${width} px, ${colorScheme}, with text at ${100 * scale}%`, async ({
-      page,
-      ownDemo,
-    }) => {
-      test.setTimeout(300_000);
-      await scaleText(page, scale);
-      const faults = [];
-      await tour(page, ownDemo, async (screen) => {
-        await page.waitForTimeout(200);
-        const found = await page.evaluate(layoutFaults);
-        // Colours and roles do not depend on the width.
-        const { violations = [] } =
-          width === 390
-            ? await new AxeBuilder({ page })
-                .setLegacyMode()
-                .options({ resultTypes: ['violations'] })
-                .analyze()
-            : {};
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        found.push(...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`));
-        faults.push(...found.map((fault) => `${screen} · ${fault}`));
-      });
-      expect(faults).toEqual([]);
-      await expect(page.getByRole('button', { name: 'Actualizar ahora' }).getByText('Actualizar')).toHaveCSS(
-        'font-size',
-        `${15 * scale}px`,
-      );
-    });
-  });
+async function seriousFindings(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
+
+const SMALL = { width: 320, height: 640 };
+const USUAL = { width: 390, height: 844 };
+
+/** Walks through the app once, and checks each screen under every one of `looks`. */
+async function faultsOnTour(page, server, scale, looks) {
+  await scaleText(page, scale);
+  const faults = [];
+  await tour(page, server, async (screen) => {
+    for (const { viewport, colorScheme, axe } of looks) {
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(250);
+      const found = [...(await page.evaluate(layoutFaults)), ...(axe ? await seriousFindings(page) : [])];
+      faults.push(...found.map((fault) => `${screen}, ${viewport.width} px, ${colorScheme} · ${fault}`));
+    }
+  });
+  await expect(shown(page, 'Avisar de cambios')).toHaveCSS('font-size', `${15 * scale}px`);
+  return faults;
+}
+
+test.describe.configure({ timeout: 300_000 });
+
+test('acceptance 11: every screen at 320 and 390 px, light and dark, with text at 200%', async ({ page, ownDemo }) => {
+  const looks = [
+    { viewport: SMALL, colorScheme: 'light' },
+    { viewport: SMALL, colorScheme: 'dark', axe: true },
+    { viewport: USUAL, colorScheme: 'light', axe: true },
+    { viewport: USUAL, colorScheme: 'dark' },
+  ];
+  expect(await faultsOnTour(page, ownDemo, 2, looks)).toEqual([]);
+  await expect(shown(page, 'Avisar de cambios')).toHaveCSS('color', 'rgb(226, 236, 231)');
+});
+
+test('every screen at 320 px with the usual text size, where targets are smallest', async ({ page, ownDemo }) => {
+  expect(await faultsOnTour(page, ownDemo, 1, [{ viewport: SMALL, colorScheme: 'light' }])).toEqual([]);
+});

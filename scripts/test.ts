@@ -1,6 +1,8 @@
 // Every check, in the order that fails soonest. Name some to run only those: `npm test -- lint unit`.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { statSync, globSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 import { ensureWebBuild } from './web-build.ts';
@@ -9,34 +11,38 @@ const ROOT = join(import.meta.dirname, '..');
 const APP = join(ROOT, 'apps/mobile');
 const MAX_ANDROID_BUNDLE_BYTES = 7_000_000;
 
-function run(command: string, cwd = ROOT): void {
+async function run(command: string, cwd = ROOT): Promise<void> {
   const PATH = [join(cwd, 'node_modules/.bin'), process.env.PATH].join(delimiter);
-  const { status } = spawnSync(command, { cwd, shell: true, stdio: 'inherit', env: { ...process.env, PATH } });
+  const [status] = await once(
+    spawn(command, { cwd, shell: true, stdio: 'inherit', env: { ...process.env, PATH } }),
+    'exit',
+  );
   if (status !== 0) throw new Error(`Failed: ${command}`);
 }
 
-/** Returns the size of the bundle. */
-function exportFor(platform: 'android' | 'ios'): number {
+/** For commands that use one core each. */
+const together = (commands: string[]) => Promise.all(commands.map((command) => run(command)));
+
+async function checkExports(): Promise<void> {
   // Hermes ships no compiler for Linux on Arm.
   const flags = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
-  run(`expo export --platform ${platform} --output-dir dist/${platform} ${flags}`, APP);
-  const bundles = globSync(join(APP, `dist/${platform}/_expo/static/js/${platform}/*`));
-  return bundles.reduce((sum, path) => sum + statSync(path).size, 0);
+  // One after another: NativeWind shares one cache folder between platforms.
+  await run(`expo export --platform android --output-dir dist/android ${flags}`, APP);
+  const bundles = globSync(join(APP, 'dist/android/_expo/static/js/android/*'));
+  const size = bundles.reduce((sum, path) => sum + statSync(path).size, 0);
+  if (size > MAX_ANDROID_BUNDLE_BYTES)
+    throw new Error(`The Android bundle is ${size} bytes, over ${MAX_ANDROID_BUNDLE_BYTES}.`);
+  // Only its imports differ, so it is not compiled again.
+  await run('expo export --platform ios --output-dir dist/ios --no-bytecode --no-minify', APP);
 }
 
-const CHECKS: Record<string, () => unknown> = {
-  lint: () => ['prettier --check --log-level warn .', 'eslint --max-warnings 0'].forEach((command) => run(command)),
-  types: () => ['packages/catalogue', 'apps/mobile', '.'].forEach((project) => run(`tsc -p ${project}`)),
-  unit: () => run('vitest run'),
-  phones: () => run('jest', APP),
+const CHECKS: Record<string, () => Promise<unknown>> = {
+  lint: () => together(['prettier --check --log-level warn .', 'eslint --max-warnings 0']),
+  types: () => together(['packages/catalogue', 'apps/mobile', '.'].map((project) => `tsc -p ${project}`)),
+  unit: () => run(`vitest run --maxWorkers ${availableParallelism()}`),
+  phones: () => run(`jest --maxWorkers ${availableParallelism()}`, APP),
   browser: () => ensureWebBuild().then(() => run('playwright test')),
-  // One after another: NativeWind shares one cache folder between platforms.
-  exports() {
-    const size = exportFor('android');
-    if (size > MAX_ANDROID_BUNDLE_BYTES)
-      throw new Error(`The Android bundle is ${size} bytes, over ${MAX_ANDROID_BUNDLE_BYTES}.`);
-    exportFor('ios');
-  },
+  exports: checkExports,
 };
 
 const asked = process.argv.slice(2);

@@ -17,6 +17,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 export async function search(page: Page, query: string): Promise<void> {
   await openTab(page, 'Buscar');
   await page.getByRole('searchbox').fill(query);
+  await page.locator('div[aria-busy=true]').waitFor({ state: 'detached' });
 }
 
 export async function openRecord(page: Page, query: string, name = query): Promise<void> {

@@ -102,7 +102,8 @@ const Results = memo(function Results({ search, result }: { search: Search; resu
 export function SearchScreen() {
   const { index } = useCatalogue();
   // The letter appears at once; the cards follow as fast as the phone can draw them.
-  const search = useDeferredValue(useSearch());
+  const typed = useSearch();
+  const search = useDeferredValue(typed);
   const result = useMemo(() => index.search(search.query, search.mode, search.filters), [index, search]);
   const [sheetOpen, setSheetOpen] = useState(false);
 
@@ -117,7 +118,9 @@ export function SearchScreen() {
   return (
     <Screen title={tabNames.search} kind="tab">
       <SearchBar onFilters={openSheet} />
-      <Results search={search} result={result} />
+      <View aria-busy={search !== typed} className="flex-1">
+        <Results search={search} result={result} />
+      </View>
       {sheetOpen && <FilterSheet index={index} count={result.rows.length} onClosed={() => setSheetOpen(false)} />}
     </Screen>
   );
