@@ -45,11 +45,16 @@ const CHECKS: Record<string, () => Promise<unknown>> = {
   exports: checkExports,
 };
 
-const asked = process.argv.slice(2);
-for (const name of asked.length > 0 ? asked : Object.keys(CHECKS)) {
-  const check = CHECKS[name];
-  if (!check) throw new Error(`There is no check named "${name}". Use: ${Object.keys(CHECKS).join(', ')}.`);
+async function check(name: string): Promise<void> {
+  const steps = CHECKS[name];
+  if (!steps) throw new Error(`There is no check named "${name}". Use: ${Object.keys(CHECKS).join(', ')}.`);
   console.time(name);
-  await check();
+  await steps();
   console.timeEnd(name);
 }
+
+// The first stage shares the cores, because none of its checks keeps them all busy.
+const STAGES = [['lint', 'types', 'unit'], ['phones'], ['browser'], ['exports']];
+
+const asked = process.argv.slice(2);
+for (const stage of asked.length > 0 ? asked.map((name) => [name]) : STAGES) await Promise.all(stage.map(check));

@@ -25,6 +25,11 @@ const setQuery = (query: string) => useIndicationSearch.setState({ query });
 const chooseSpecies = (species?: SpeciesChoice) => useIndicationSearch.setState({ species });
 const remember = () => saving(rememberSearch(useIndicationSearch.getState().query, 'indication'));
 
+function open(id: string) {
+  remember();
+  go.record(id, { species: useIndicationSearch.getState().species });
+}
+
 interface Props {
   index: SearchIndex;
   indications: IndicationIndex;
@@ -40,10 +45,7 @@ const Results = memo(function Results({ index, indications, query, species }: Pr
       .matched(row)
       .map((match) => joined([match.species?.name ?? recordWords.everySpecies, match.term], ': '))
       .join('\n');
-  const open = (id: string) => {
-    remember();
-    go.record(id, { species });
-  };
+
   const header = (
     <>
       <SpeciesRow table={index.species} chosen={species} onChoose={chooseSpecies} />

@@ -64,9 +64,10 @@ const Results = memo(function Results({ search, result }: { search: Search; resu
   const open = useCallback(
     (id: string) => {
       remember();
-      go.record(id, { species: filters.species, nationalCode });
+      // The species chosen now, which the cards may not have caught up with.
+      go.record(id, { species: useSearch.getState().filters.species, nationalCode });
     },
-    [filters.species, nationalCode],
+    [nationalCode],
   );
 
   const header = (
