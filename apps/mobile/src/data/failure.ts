@@ -3,6 +3,9 @@ import { SnapshotError } from '@vdr/catalogue';
 export type FailureReason =
   'offline' | 'timeout' | 'refused' | 'tooLarge' | 'damaged' | 'newerFormat' | 'noSpace' | 'storage';
 
+export const isNetworkFault = (reason: FailureReason | null): boolean =>
+  reason === 'offline' || reason === 'timeout' || reason === 'refused';
+
 /** A download or a save that failed for a cause that the user is told. */
 export class Failure extends Error {
   readonly reason: FailureReason;

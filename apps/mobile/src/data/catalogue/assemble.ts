@@ -11,6 +11,8 @@ export interface Progress {
   total: number;
 }
 
+export const percentOf = ({ received, total }: Progress): number => (total ? Math.floor((100 * received) / total) : 0);
+
 export interface Assembly {
   files: FileStore;
   meta: CatalogueMeta;

@@ -11,7 +11,7 @@ import {
   type Sha256,
 } from '@vdr/catalogue';
 
-import { Failure, reasonOf, type FailureReason } from '../failure';
+import { Failure, isNetworkFault, reasonOf } from '../failure';
 import { downloadBytes } from '../network/download';
 import { removeAllBut, type FileStore } from '../platform/file-store';
 import { assemble, type Assembly, type Progress } from './assemble';
@@ -19,7 +19,6 @@ import { CATALOGUES_FOLDER, folderFor, pathsIn, readerOf, type Installed } from 
 
 /** Room for the inflated index, and for the user's own data afterwards. */
 const SPARE_BYTES = 10 * 1024 ** 2;
-const NETWORK_FAULTS: FailureReason[] = ['offline', 'timeout', 'refused'];
 
 export interface Installation {
   /** The address of the published `catalogue` folder. */
@@ -66,7 +65,7 @@ export async function installCatalogue(installation: Installation): Promise<Inst
   const assembly = { files, meta, url: `${baseUrl}/${snapshotFileName(meta)}`, target: paths.snapshot, onProgress };
   const assembled = await assembleFromParts(assembly, installation).catch((error: unknown) => {
     // A bad connection would only fail again, and lose what has arrived. Any other fault costs one full download.
-    if (NETWORK_FAULTS.includes(reasonOf(error))) throw error;
+    if (isNetworkFault(reasonOf(error))) throw error;
     return false;
   });
   if (!assembled) {

@@ -9,7 +9,7 @@ import { sha256 } from '../platform/hash';
 import { serial } from '../serial';
 import { changeSettings, currentSettings } from '../stored/settings';
 import { ONLY, put, stored } from '../stored/store';
-import type { Progress } from './assemble';
+import { percentOf, type Progress } from './assemble';
 import { fetchMeta, installCatalogue } from './install';
 import { CATALOGUES_FOLDER, type Installed } from './layout';
 import { openInstalled } from './open';
@@ -30,9 +30,8 @@ async function pointTo(installed: Installed, opened: Omit<OpenCatalogue, keyof I
 }
 
 function showProgress(progress: Progress): void {
-  const percent = ({ received, total }: Progress) => Math.floor((100 * received) / total);
   const shown = getState().progress;
-  if (!shown || percent(shown) !== percent(progress)) setState({ progress });
+  if (!shown || percentOf(shown) !== percentOf(progress)) setState({ progress });
 }
 
 async function update(): Promise<void> {

@@ -41,19 +41,17 @@ export function sourceChanged({ docType, fileHash, sourceVersion }: SavedDoc, re
 /** Files that a viewer has open, or is still downloading. */
 const held = new Set<string>();
 
+const pathsInUse = () => [...held, ...[...stored().savedDoc.values()].map(({ localPath }) => localPath)];
+
 /** Removes the files that are neither saved nor open. */
 export async function sweepDocuments(): Promise<void> {
   // An entry that could not be read may own one of them.
   if (stored().unreadable > 0) return;
-  await removeAllBut(files, FOLDER, (path) =>
-    [...held, ...[...stored().savedDoc.values()].map(({ localPath }) => localPath)].some((used) =>
-      path.startsWith(used),
-    ),
-  );
+  await removeAllBut(files, FOLDER, (path) => pathsInUse().some((used) => path.startsWith(used)));
 }
 
 async function removeIfUnused(localPath: string): Promise<void> {
-  if (held.has(localPath) || [...stored().savedDoc.values()].some((saved) => saved.localPath === localPath)) return;
+  if (pathsInUse().includes(localPath)) return;
   await files.remove(localPath);
   await files.remove(textPath(localPath));
 }

@@ -1,7 +1,6 @@
 // One import for each icon: the package's root would bundle them all.
 export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
 export { default as ArrowLeftRight } from 'lucide-react-native/icons/arrow-left-right';
-export { default as Bell } from 'lucide-react-native/icons/bell';
 export { default as Bird } from 'lucide-react-native/icons/bird';
 export { default as Bookmark } from 'lucide-react-native/icons/bookmark';
 export { default as Calculator } from 'lucide-react-native/icons/calculator';
@@ -19,7 +18,6 @@ export { default as FileText } from 'lucide-react-native/icons/file-text';
 export { default as Fish } from 'lucide-react-native/icons/fish';
 export { default as FolderHeart } from 'lucide-react-native/icons/folder-heart';
 export { default as History } from 'lucide-react-native/icons/history';
-export { default as Info } from 'lucide-react-native/icons/info';
 export { default as Network } from 'lucide-react-native/icons/network';
 export { default as NotebookPen } from 'lucide-react-native/icons/notebook-pen';
 export { default as PawPrint } from 'lucide-react-native/icons/paw-print';
@@ -29,7 +27,6 @@ export { default as ScrollText } from 'lucide-react-native/icons/scroll-text';
 export { default as Search } from 'lucide-react-native/icons/search';
 export { default as SearchX } from 'lucide-react-native/icons/search-x';
 export { default as Settings } from 'lucide-react-native/icons/settings';
-export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
 export { default as SlidersHorizontal } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as Star } from 'lucide-react-native/icons/star';
 export { default as Stethoscope } from 'lucide-react-native/icons/stethoscope';

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
-import type { Progress } from '@/data/catalogue/assemble';
+import { percentOf, type Progress } from '@/data/catalogue/assemble';
 import { useCatalogueState } from '@/data/catalogue/state';
 import { checkCatalogue } from '@/data/catalogue/sync';
+import { isNetworkFault } from '@/data/failure';
 import { appName } from '@/messages/app-name';
 import { downloadMessages as messages } from '@/messages/catalogue';
 import { commonMessages } from '@/messages/common';
@@ -13,7 +14,7 @@ import { Text } from '../kit/text';
 import { Page, Screen, type ScreenKind } from './screen';
 
 export function DownloadProgress({ progress }: { progress: Progress | null }) {
-  const percent = progress?.total ? Math.floor((100 * progress.received) / progress.total) : 0;
+  const percent = progress ? percentOf(progress) : 0;
   return (
     <View className="gap-2 self-stretch pt-2">
       <View
@@ -35,7 +36,7 @@ export function DownloadProgress({ progress }: { progress: Progress | null }) {
 
 export function FirstDownload({ kind }: { kind: ScreenKind }) {
   const { failure, progress } = useCatalogueState();
-  const offline = failure === 'offline' || failure === 'timeout' || failure === 'refused';
+  const offline = isNetworkFault(failure);
   return (
     <Screen title={appName} kind={kind}>
       <Page>
