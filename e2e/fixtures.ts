@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { startAppServer } from '../apps/publisher/src/start/app-server.ts';
-import { startTrial } from '../scripts/tour.ts';
+import { settled, startTrial } from '../scripts/tour.ts';
 
 export * from '../scripts/tour.ts';
 export { expect };
@@ -55,7 +55,7 @@ export async function recordNotifications(page) {
 export async function touch(page, element, { holdMs = 0, dx = 0, dy = 0 }) {
   // A row learns its own width just after it is drawn, sooner than any finger but not sooner than this one.
   await element.waitFor();
-  await page.waitForTimeout(750);
+  await settled(page);
   const box = await element.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const session = await page.context().newCDPSession(page);

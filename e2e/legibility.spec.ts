@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { scaleText } from '../scripts/browser.ts';
-import { expect, shown, test, tour } from './fixtures.ts';
+import { expect, settled, shown, test, tour } from './fixtures.ts';
 
 /** Runs in the page. What a vet would find cut, run together or too small to tap on the screen in view. */
 function layoutFaults() {
@@ -83,6 +83,17 @@ test('the layout check sees each kind of fault', async ({ page }) => {
   ]);
 });
 
+test('a screen is measured only once it has come to rest, though a spinner turns for ever', async ({ page }) => {
+  await page.setContent('<p>uno</p><div role="progressbar"><p>dos</p></div>');
+  await page.evaluate(() => {
+    const [sliding, spinner] = document.querySelectorAll('p');
+    sliding.animate({ translate: ['400px', '0px'] }, 1000);
+    spinner.animate({ rotate: ['0deg', '1deg'] }, { duration: 1000, iterations: Infinity });
+  });
+  await settled(page);
+  expect(await page.evaluate(() => document.querySelector('p').getAnimations())).toEqual([]);
+});
+
 async function seriousFindings(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -104,7 +115,7 @@ async function faultsOnTour(page, server, scale, looks) {
     for (const { viewport, colorScheme, axe } of looks) {
       await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(250);
+      await settled(page);
       const found = [...(await page.evaluate(layoutFaults)), ...(axe ? await seriousFindings(page) : [])];
       faults.push(...found.map((fault) => `${screen}, ${viewport.width} px, ${colorScheme} · ${fault}`));
     }

@@ -1,4 +1,4 @@
-import { button, cards, expect, search, shown, openTab, test, touch } from './fixtures.ts';
+import { button, cards, expect, search, settled, shown, openTab, test, touch } from './fixtures.ts';
 
 test('results follow each letter, and the field keeps its focus', async ({ app }) => {
   await app.getByRole('searchbox').pressSequentially('masti');
@@ -22,7 +22,7 @@ test('a covered list draws no more rows, and is where it was on return', async (
   await expect(shown(app, 'Catálogo')).not.toBeInViewport();
   await button(app, 'Ajustes').click();
   await expect(button(app, 'Actualizar ahora')).toBeVisible();
-  await app.waitForTimeout(500);
+  await settled(app);
   expect(await drawn()).toBeLessThan(20);
   await button(app, 'Cerrar').click();
   await expect(app.getByRole('searchbox')).toBeVisible();

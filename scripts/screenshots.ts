@@ -28,7 +28,6 @@ await Promise.all(
     await tour(page, server, async (name) => {
       const path = join(values.out, `${name}-${colorScheme}.png`);
       await page.getByRole('status').waitFor({ state: 'detached' });
-      await page.waitForTimeout(300);
       await page.screenshot({ path });
       console.log(path);
     });

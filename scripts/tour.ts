@@ -7,6 +7,27 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
 
+/** Resolves once nothing on the page has moved for several frames, however long a busy machine takes to draw them. */
+export function settled(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const STILL_FRAMES = 8;
+    const layout = () =>
+      [...document.querySelectorAll('body *:not([role=progressbar] *)')]
+        .map((element) => {
+          const { x, y, width, height } = element.getBoundingClientRect();
+          return [x, y, width, height].join();
+        })
+        .join();
+    await document.fonts.ready;
+    for (let still = 0, before = ''; still < STILL_FRAMES;) {
+      await new Promise(requestAnimationFrame);
+      const now = layout();
+      still = now === before ? still + 1 : 0;
+      before = now;
+    }
+  });
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await tab(page, name).click();
   await tab(page, name)
@@ -53,10 +74,11 @@ export async function writeNote(page: Page, text: string): Promise<void> {
   await button(page, 'Eliminar nota').first().waitFor();
 }
 
-/** Calls `look` at each stop, once `text` is in view. It leaves the server on its second night. */
+/** Calls `look` at each stop, once the screen has come to rest. It leaves the server on its second night. */
 export async function tour(page: Page, server: AppServer, look: (name: string) => Promise<void>): Promise<void> {
   async function stop(name: string, text: string | RegExp) {
     await shown(page, text).waitFor();
+    await settled(page);
     await look(name);
   }
 
@@ -73,7 +95,6 @@ export async function tour(page: Page, server: AppServer, look: (name: string) =
   await search(page, 'amoxi');
   await stop('search', 'Resultados');
   await button(page, 'Filtros avanzados').click();
-  await page.waitForTimeout(800);
   await stop('filters', 'Código ATCvet');
   await button(page, /^Ver \d+ medicamentos/).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
@@ -94,7 +115,6 @@ export async function tour(page: Page, server: AppServer, look: (name: string) =
   await openRecord(page, '99001 ESP');
   await stop('record', 'Calcular dosis');
   await button(page, 'Tiempos de espera').click();
-  await page.waitForTimeout(600);
   await stop('record-withdrawal', 'Carne');
   await button(page, 'Calcular dosis').click();
   await page.getByLabel('Peso', { exact: true }).fill('20');
