@@ -17,6 +17,11 @@ export default defineConfig([
           selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
           message: 'Await fc.assert, or a failing property passes its test.',
         },
+        {
+          selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=/^ +$/]',
+          message:
+            'A space outside a Text crashes on a phone, though not on the web. Inside one, put it in the string.',
+        },
       ],
       // TypeScript checks imports itself, and knows the workspace's aliases.
       'import/no-unresolved': 'off',

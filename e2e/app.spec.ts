@@ -11,6 +11,7 @@ import {
   shown,
   startTrial,
   openTab,
+  tab,
   test,
   updateNow,
   writeNote,
@@ -75,6 +76,26 @@ test('an unsaved note outlives a restart, and one past the limit is kept to be s
   await expect(app.getByRole('alert')).toContainText('5000 caracteres');
   await app.reload();
   await expect(editor).toHaveValue('x'.repeat(5001));
+});
+
+test('Notas lists what was typed and never saved, until it is saved or discarded', async ({ app }) => {
+  await openRecord(app, '99002 ESP');
+  await app.getByRole('textbox', { name: 'Nota' }).fill('A medio escribir');
+  await openTab(app, 'Mis datos');
+  await openTab(app, 'Notas');
+  await button(app, /^Eliminar: MASTIDEMO/).click();
+  await expect(shown(app, 'Aún no tienes notas')).toBeVisible();
+  await button(app, 'Deshacer').click();
+  await button(app, /^MASTIDEMO.*Borrador sin guardar.*A medio escribir/).click();
+  await button(app, 'Guardar nota').click();
+  await button(app, 'Volver').click();
+  await expect(button(app, /A medio escribir/)).toHaveText([/^MASTIDEMO(?!.*Borrador)/]);
+});
+
+test('a link to a segment that is off the screen brings it into view', async ({ app, demo }) => {
+  await app.setViewportSize({ width: 320, height: 640 });
+  await app.goto(`${demo.url}/mis-datos?ver=documentos`);
+  await expect(tab(app, 'Documentos guardados')).toBeInViewport({ ratio: 0.99 });
 });
 
 test('"Calcular dosis" takes the strength in the name and none of the last values', async ({ app, demo }) => {

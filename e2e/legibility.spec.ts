@@ -60,6 +60,13 @@ function layoutFaults() {
     }
   }
 
+  const pen = document.createElement('canvas').getContext('2d');
+  for (const input of [...root.querySelectorAll('input:placeholder-shown')].filter(isShown)) {
+    const { fontSize, fontFamily } = getComputedStyle(input);
+    pen.font = `${fontSize} ${fontFamily}`;
+    if (pen.measureText(input.placeholder).width > input.clientWidth) faults.push(`clipped: ${input.placeholder}`);
+  }
+
   for (const control of [
     ...root.querySelectorAll('[role=button], [role=tab], [role=switch], [role=radio], input, textarea'),
   ].filter(isShown)) {
@@ -74,11 +81,13 @@ test('the layout check sees each kind of fault', async ({ page }) => {
     <div style="width: 30px; overflow: hidden; white-space: nowrap">Calculadoras</div>
     <div style="width: 30px">120 días</div>
     <div>uno<span style="position: absolute; left: 10px">dos</span></div>
+    <input style="width: 50px; height: 50px" placeholder="Principio activo">
     <div role="button" style="width: 20px">x</div>`);
   expect(await page.evaluate(layoutFaults)).toEqual([
     'clipped: Calculadoras',
     'broken: 120 días',
     'overlap: uno / dos',
+    'clipped: Principio activo',
     'small target: x',
   ]);
 });
@@ -112,6 +121,7 @@ async function faultsOnTour(page, server, scale, looks) {
   await scaleText(page, scale);
   const faults = [];
   await tour(page, server, async (screen) => {
+    await expect(shown(page, /^Datos ficticios$|^Demostración: medicamentos ficticios/), screen).toBeVisible();
     for (const { viewport, colorScheme, axe } of looks) {
       await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });

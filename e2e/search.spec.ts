@@ -29,6 +29,11 @@ test('a covered list draws no more rows, and is where it was on return', async (
   await expect(shown(app, 'Catálogo')).not.toBeInViewport();
 });
 
+test("a name keeps the agency's characters, so that it can be copied and found in the page", async ({ app }) => {
+  await search(app, '99001 ESP');
+  expect(await cards(app).textContent()).toContain('AMOXIDEMO 150 mg/ml SUSPENSION');
+});
+
 test('a typo is offered, never swapped in', async ({ app }) => {
   await search(app, 'meloxican');
   await expect(shown(app, 'Sin resultados')).toBeVisible();
@@ -66,6 +71,26 @@ test('the sheet filters, and each filter stays in view until it is removed', asy
   await expect(cards(app)).toHaveText([/^SECADEMO/]);
   await button(app, 'Quitar el filtro Pomada intramamaria').click();
   await expect(cards(app)).toHaveCount(2);
+});
+
+test("Escape closes the sheet from a field, and Comparar's picker closes without leaving Comparar", async ({
+  app,
+  demo,
+}) => {
+  await button(app, 'Filtros avanzados').click();
+  await settled(app);
+  await app.getByLabel('Código ATCvet').press('Escape');
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+
+  await app.goto(`${demo.url}/comparar`);
+  for (const close of [() => app.getByRole('searchbox').press('Escape'), () => button(app, 'Volver').click()]) {
+    await button(app, /^Elegir/)
+      .first()
+      .click();
+    await app.getByRole('searchbox').waitFor();
+    await close();
+    await expect(app.getByRole('heading', { name: 'Comparar' })).toBeVisible();
+  }
 });
 
 test("clearing the sheet keeps the species, and a record's alternatives say which are not for it", async ({ app }) => {

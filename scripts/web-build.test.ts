@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, globSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -26,4 +26,10 @@ test.each([
     return sourcesHash(root);
   });
   expect(hashes[0] !== hashes[1]).toBe(matters);
+});
+
+test('a web twin has the extension of its phone module, which Metro would otherwise prefer to it', () => {
+  const twins = globSync('apps/mobile/src/**/*.web.*');
+  expect(twins.length).toBeGreaterThan(0);
+  expect(twins.filter((twin) => !existsSync(twin.replace('.web.', '.')))).toEqual([]);
 });

@@ -9,6 +9,7 @@ export const commonMessages = {
   deleteItem: (name: string) => `Eliminar: ${name}`,
   loading: 'Cargando',
   settings: 'Ajustes',
+  search: 'Buscar',
   clearField: 'Borrar el texto',
   saveFailed: 'No se ha podido guardar. Libera espacio en el dispositivo y vuelve a intentarlo.',
   linkFailed: 'No se ha podido abrir el enlace. Comprueba tu conexión.',

@@ -12,7 +12,7 @@ export const noteMessages = {
   save: 'Guardar nota',
   delete: 'Eliminar nota',
   saved: 'Nota guardada.',
-  unsavedEdit: 'Tiene cambios sin guardar en su ficha.',
+  draft: 'Borrador sin guardar',
   deleted: 'Nota eliminada.',
   discarded: 'Texto descartado.',
   empty: 'Escribe algo: las notas vacías no se guardan.',

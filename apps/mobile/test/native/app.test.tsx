@@ -6,7 +6,7 @@ import { BackgroundTaskResult } from 'expo-background-task';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
-import { DeviceEventEmitter } from 'react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { catchUp } from '@/data/launch';
 import { runInBackground } from '@/data/platform/background';
@@ -103,7 +103,7 @@ test('acceptance 7: a changed favourite gets a badge and one notification, and i
   expect(notifee.cancelNotification).toHaveBeenCalled();
 });
 
-test('acceptance 10: a note is on disk once saved, stays in the editor if that fails, and can be deleted', async () => {
+test('acceptance 10: a note outlives a restart once saved, stays in the editor if that fails, and can be deleted', async () => {
   const notesOnDisk = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('vdr/note/'));
   await launch('/ficha/9001-ESP');
   await type('Nota', 'Revisar el lunes');
@@ -117,6 +117,14 @@ test('acceptance 10: a note is on disk once saved, stays in the editor if that f
   expect(await notesOnDisk()).toHaveLength(1);
 
   await screen.unmount();
+  await jest.isolateModulesAsync(async () => {
+    // A killed app remembers nothing but its disk.
+    jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
+    const restarted = require('@/data/stored/store');
+    expect(restarted.stored().note.size).toBe(0);
+    await restarted.loadStored();
+    expect([...restarted.stored().note.values()]).toMatchObject([{ text: 'Revisar el lunes' }]);
+  });
   await launch('/mis-datos?ver=notas');
   await see('Revisar el lunes');
   await press(/^Eliminar: INVENTOL/);
@@ -152,6 +160,11 @@ test('Indicaciones, ATCvet, Comparar, Historial and a calculator work', async ()
     await fireEvent(screen.getByRole('button', { name }), 'longPress');
   await press('Ver comparación');
   expect(await see('Difiere')).toHaveLength(1);
+  const backKeys = jest.spyOn(BackHandler, 'addEventListener');
+  await press(/Cambiar$/);
+  await screen.findByLabelText('Buscar medicamento', {}, SLOW);
+  await act(() => expect(backKeys.mock.lastCall[1]()).toBe(true));
+  await see('Difiere');
 
   await press('ATCvet', 'tab');
   await press(/^QJ/);

@@ -17,7 +17,7 @@ let demo;
 beforeAll(async () => {
   mkdirSync(dirname(join(webFolder, FONT)), { recursive: true });
   writeFileSync(join(webFolder, FONT), 'font');
-  writeFileSync(join(webFolder, 'index.html'), 'the app');
+  writeFileSync(join(webFolder, 'index.html'), '<html>the app');
   demo = await startAppServer({ webFolder });
 });
 afterAll(async () => {
@@ -28,7 +28,7 @@ afterAll(async () => {
 test('serves the app on every route, and its files as they are', async () => {
   expect(demo.url).toMatch(/^http:\/\/127\.0\.0\.1:\d+$/);
   for (const path of ['/', '/ficha/99001-ESP?especie=1.5'])
-    expect(await (await get(demo, path)).text()).toBe('the app');
+    expect(await (await get(demo, path)).text()).toBe('<html data-demonstration>the app');
   expect(await (await get(demo, `/${FONT}`)).text()).toBe('font');
 });
 
@@ -52,6 +52,7 @@ test('serves another published catalogue, and leaves it in place', async () => {
   for (let run = 0; run < 2; run++) {
     const server = await startAppServer({ catalogue, webFolder });
     expect(await metaOf(server)).toEqual(meta);
+    expect(await (await get(server, '/')).text()).toBe('<html>the app');
     await server.close();
   }
 });

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { extname, join } from 'node:path';
 
@@ -26,16 +26,18 @@ export interface AppServer extends Listening {
   publishNight(night: Night): Promise<void>;
 }
 
-function webRouter(root: string): Router {
-  if (!existsSync(join(root, 'index.html')))
-    throw new PublisherError(`There is no web build in ${root}. Run npm start.`);
+function webRouter(root: string, { demonstration }: { demonstration: boolean }): Router {
+  const path = join(root, 'index.html');
+  if (!existsSync(path)) throw new PublisherError(`There is no web build in ${root}. Run npm start.`);
+  const page = async () =>
+    (await readFile(path, 'utf8')).replace('<html', demonstration ? '<html data-demonstration' : '<html');
   return (
     express
       .Router()
       // The export keeps assets under their packages' paths, which pnpm puts in a dot folder.
-      .use(express.static(root, { dotfiles: 'allow', redirect: false }))
-      .get('/*route', (request, response, next) =>
-        extname(request.path) === '' ? response.sendFile('index.html', { root }) : next(),
+      .use(express.static(root, { dotfiles: 'allow', index: false, redirect: false }))
+      .get('/{*route}', async (request, response, next) =>
+        extname(request.path) === '' ? response.send(await page()) : next(),
       )
   );
 }
@@ -46,7 +48,7 @@ export async function startAppServer({
   port = 0,
   webFolder = WEB_FOLDER,
 }: AppServerOptions = {}): Promise<AppServer> {
-  const web = webRouter(webFolder);
+  const web = webRouter(webFolder, { demonstration: catalogue === undefined });
   const app = express().disable('x-powered-by').set('env', 'production');
   if (catalogue !== undefined) {
     readMeta(catalogue);

@@ -47,7 +47,7 @@ export const SCHEMAS = {
   }),
   note: z.object({ id: z.string(), ...medicine, text: z.string(), createdAt: dateTime, updatedAt: dateTime }),
   /** What is in a note's editor, kept until it is saved or discarded. */
-  draft: z.object({ text: z.string() }),
+  draft: z.object({ id: z.string(), ...medicine, text: z.string(), updatedAt: dateTime }),
   history: z.union([
     z.object({ id: z.string(), at: dateTime, ...medicine }),
     z.object({ id: z.string(), at: dateTime, query: z.string(), mode: z.string() }),

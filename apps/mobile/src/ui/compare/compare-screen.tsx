@@ -52,14 +52,20 @@ export function CompareScreen() {
   const [left, right] = reads.map(({ data }) => data);
   const unread = reads.find(({ data }) => data === undefined);
 
+  if (picking !== null) {
+    const close = () => setPicking(null);
+    const pick = (id: string) => {
+      compare(id, picking);
+      close();
+    };
+    return (
+      <Screen title={messages.choose} kind="detail" onBack={close}>
+        <MedicinePicker onPick={pick} onCancel={close} />
+      </Screen>
+    );
+  }
+
   function content() {
-    if (picking !== null) {
-      const pick = (id: string) => {
-        compare(id, picking);
-        setPicking(null);
-      };
-      return <MedicinePicker onPick={pick} onCancel={() => setPicking(null)} />;
-    }
     if (unread) return <Unread query={unread} />;
     return (
       <Page>
@@ -81,7 +87,7 @@ export function CompareScreen() {
   }
 
   return (
-    <Screen title={picking === null ? messages.title : messages.choose} kind="detail">
+    <Screen title={messages.title} kind="detail">
       {content()}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import type { ShownRecord } from '@/data/catalogue/queries';
 import { compareMessages as messages } from '@/messages/record';
 
+import { AfterFirstFrame } from '../kit/after-first-frame';
 import { Card, Labelled } from '../kit/card';
 import { Wrap } from '../kit/chip';
 import { Text } from '../kit/text';
@@ -68,15 +69,17 @@ export function ComparedSections({ left, right }: { left: ShownRecord; right: Sh
           </Card>
         )}
       </Labelled>
-      {[...titles].map(([key, title]) => (
-        <Labelled key={key} label={title}>
-          <Card className="">
-            <Columns
-              cells={views.map(({ sections }) => sectionCell(sections.find((section) => section.key === key)))}
-            />
-          </Card>
-        </Labelled>
-      ))}
+      <AfterFirstFrame>
+        {[...titles].map(([key, title]) => (
+          <Labelled key={key} label={title}>
+            <Card className="">
+              <Columns
+                cells={views.map(({ sections }) => sectionCell(sections.find((section) => section.key === key)))}
+              />
+            </Card>
+          </Labelled>
+        ))}
+      </AfterFirstFrame>
     </>
   );
 }

@@ -1,14 +1,24 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useState } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { commonMessages } from '@/messages/common';
 
+import { useTextScale } from '../theme/system';
 import { usePalette } from '../theme/theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Search, X } from './icons';
 import { Text } from './text';
+
+/** A letter's usual width, and the most that margins, icons and a button take from a field's line. */
+const LETTER_WIDTH = 7.1;
+const AROUND_TEXT = 120;
+
+/** A placeholder cannot wrap, so one that would be cut is not shown. */
+function useFitsField(placeholder = ''): boolean {
+  return placeholder.length * LETTER_WIDTH * useTextScale() <= useWindowDimensions().width - AROUND_TEXT;
+}
 
 interface BoxProps extends TextInputProps {
   before?: ReactNode;
@@ -45,14 +55,27 @@ function InputBox({
   );
 }
 
-export function Field({ label, hint, error, ...props }: BoxProps & { label: string; hint?: string; error?: string }) {
+interface FieldProps extends BoxProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function Field({ label, hint, error, placeholder, ...props }: FieldProps) {
+  const fits = useFitsField(placeholder) || props.multiline;
   return (
     <View className="gap-1">
       <Text variant="smallStrong">
         {label}
         {hint ? <Text variant="small" colour="muted">{` (${hint})`}</Text> : null}
       </Text>
-      <InputBox aria-label={label} accessibilityHint={hint} invalid={Boolean(error)} {...props} />
+      <InputBox
+        aria-label={label}
+        accessibilityHint={hint}
+        invalid={Boolean(error)}
+        placeholder={fits ? placeholder : undefined}
+        {...props}
+      />
       {error ? (
         <Text role="alert" variant="small" colour="error">
           {error}
@@ -69,12 +92,13 @@ interface SearchFieldProps extends Pick<TextInputProps, 'placeholder' | 'onSubmi
 }
 
 export function SearchField({ label, placeholder = label, ...props }: SearchFieldProps) {
+  const fits = useFitsField(placeholder);
   const clear = <IconButton label={commonMessages.clearField} icon={X} onPress={() => props.onChangeText('')} />;
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
-      placeholder={placeholder}
+      placeholder={fits ? placeholder : commonMessages.search}
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete="off"

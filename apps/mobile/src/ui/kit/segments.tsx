@@ -1,5 +1,6 @@
 import { countText } from '@vdr/catalogue';
-import { Pressable, ScrollView } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Pressable, ScrollView, type ScrollViewInstance } from 'react-native';
 
 import { useTextScale } from '../theme/system';
 import { haptics } from './haptics';
@@ -7,6 +8,8 @@ import { Text } from './text';
 
 /** A longer label takes two lines, so that more segments are in view. */
 const LABEL_WIDTH = 102;
+/** How much of the segment before the selected one stays in view. */
+const PEEK = 40;
 
 interface Props<Key extends string> {
   label: string;
@@ -17,8 +20,14 @@ interface Props<Key extends string> {
 
 export function Segments<Key extends string>({ label, segments, selected, onSelect }: Props<Key>) {
   const textScale = useTextScale();
+  const row = useRef<ScrollViewInstance>(null);
+  const [starts, setStarts] = useState<Partial<Record<Key, number>>>({});
+  const start = starts[selected] ?? 0;
+  // A link or Historial can select one that is off the screen.
+  useEffect(() => row.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
   return (
     <ScrollView
+      ref={row}
       horizontal
       role="tablist"
       aria-label={label}
@@ -34,6 +43,7 @@ export function Segments<Key extends string>({ label, segments, selected, onSele
             key={segment.key}
             role="tab"
             aria-selected={active}
+            onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [segment.key]: layout.x }))}
             onPress={() => {
               haptics.choice();
               onSelect(segment.key);

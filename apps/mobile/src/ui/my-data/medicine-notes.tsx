@@ -2,7 +2,7 @@ import { dateTimeText } from '@vdr/catalogue';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { deleteNote, newestNotesFirst, type Note } from '@/data/notes';
+import { deleteNote, newestFirst, type Note } from '@/data/notes';
 import type { MedicineRef } from '@/data/stored/schema';
 import { useStored } from '@/data/stored/store';
 import { noteMessages as messages } from '@/messages/my-data';
@@ -40,7 +40,7 @@ export function MedicineNotes({ medicine }: { medicine: MedicineRef }) {
   );
   return (
     <>
-      {newestNotesFirst(notes).map((note) => (
+      {newestFirst(notes).map((note) => (
         <EditableNote key={note.id} note={note} />
       ))}
       <NoteEditor medicine={medicine} />

@@ -64,7 +64,7 @@ export function NoteEditor({ medicine, note, onClose }: Props) {
               error={error?.message}
               onChangeText={(text) => {
                 onChange(text);
-                saving(keepDraft(draftId, text));
+                saving(keepDraft(medicine, text, note));
               }}
             />
             <Text variant="figureSmall" colour={noteLength(value) > MAX_NOTE_LENGTH ? 'error' : 'muted'}>

@@ -9,7 +9,7 @@ import {
   wholeAnimal,
   type SpeciesChoice,
 } from '@vdr/catalogue';
-import { useDeferredValue, useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { useMemo, useRef, useState, type PropsWithChildren } from 'react';
 import { View, type ScrollViewInstance, type ViewInstance } from 'react-native';
 
 import type { ShownRecord } from '@/data/catalogue/queries';
@@ -20,6 +20,7 @@ import { noteMessages } from '@/messages/my-data';
 import { recordMessages as messages } from '@/messages/record';
 import { speciesMessages } from '@/messages/search';
 
+import { AfterFirstFrame } from '../kit/after-first-frame';
 import { Labelled, Notice } from '../kit/card';
 import { Chip, ChipRow, Wrap } from '../kit/chip';
 import { Text } from '../kit/text';
@@ -59,8 +60,6 @@ export function RecordPage({ shown, searched, nationalCode }: Props) {
   const animals = animalsOf(record);
   const offered =
     narrowedTo && !animals.some(({ name }) => name === narrowedTo.name) ? [narrowedTo, ...animals] : animals;
-  // The first frame draws only down to the withdrawal periods.
-  const whole = useDeferredValue(true, false);
 
   const page = useRef<ScrollViewInstance>(null);
   const content = useRef<ViewInstance>(null);
@@ -109,28 +108,24 @@ export function RecordPage({ shown, searched, nationalCode }: Props) {
             <WithdrawalTable rows={withdrawal.rows} />
             {withdrawal.quote && <QuoteCard quote={withdrawal.quote} medicineId={record.id} />}
           </Anchored>
-          {whole && (
-            <>
-              {sections.map((section) => (
-                <Anchored key={section.key} title={section.title} anchors={anchors}>
-                  <SectionBody section={section} medicineId={record.id} />
-                </Anchored>
-              ))}
-              <View className="gap-2">
-                <OfficialRecordButton record={record} />
-                {record.assessmentUrl && (
-                  <WebLink label={recordWords.documents.assessment} url={record.assessmentUrl} />
-                )}
-              </View>
-              <Anchored title={noteMessages.title} anchors={anchors}>
-                <MedicineNotes medicine={refTo(record)} />
+          <AfterFirstFrame>
+            {sections.map((section) => (
+              <Anchored key={section.key} title={section.title} anchors={anchors}>
+                <SectionBody section={section} medicineId={record.id} />
               </Anchored>
-              <SameSubstances medicineId={record.id} species={chosen} />
-              <Text variant="small" colour="muted">
-                {`${attribution(record.copiedAt ?? checkedAt, fictitious)}\n${noticeMessages.professional}`}
-              </Text>
-            </>
-          )}
+            ))}
+            <View className="gap-2">
+              <OfficialRecordButton record={record} />
+              {record.assessmentUrl && <WebLink label={recordWords.documents.assessment} url={record.assessmentUrl} />}
+            </View>
+            <Anchored title={noteMessages.title} anchors={anchors}>
+              <MedicineNotes medicine={refTo(record)} />
+            </Anchored>
+            <SameSubstances medicineId={record.id} species={chosen} />
+            <Text variant="small" colour="muted">
+              {`${attribution(record.copiedAt ?? checkedAt, fictitious)}\n${noticeMessages.professional}`}
+            </Text>
+          </AfterFirstFrame>
         </View>
       </Page>
     </>

@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { fold, recordWords, sentenceCase, type SearchIndex } from '@vdr/catalogue';
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { changeFilters, clearAdvancedFilters, useSearch } from '@/data/search-state';
@@ -18,6 +18,7 @@ import { Labelled } from '../kit/card';
 import { Chip, Wrap } from '../kit/chip';
 import { Field } from '../kit/field';
 import { Text } from '../kit/text';
+import { useBackKey } from '../kit/use-back-key';
 import { SheetInput } from './sheet-input';
 
 const SNAP_POINTS = ['88%'];
@@ -97,15 +98,9 @@ export function FilterSheet({ index, count, onClosed }: { index: SearchIndex; co
   const filters = useSearch((state) => state.filters);
   const { top, bottom } = useSafeAreaInsets();
 
-  useEffect(() => {
-    sheet.current?.present();
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  const dismiss = () => sheet.current?.dismiss();
+  useBackKey(dismiss);
+  useEffect(() => sheet.current?.present(), []);
 
   return (
     <BottomSheetModal
@@ -186,7 +181,7 @@ export function FilterSheet({ index, count, onClosed }: { index: SearchIndex; co
           </View>
         </BottomSheetScrollView>
         <View className="border-t border-divider px-4 py-2">
-          <Button label={messages.show(count)} onPress={() => sheet.current?.dismiss()} />
+          <Button label={messages.show(count)} onPress={dismiss} />
         </View>
       </View>
     </BottomSheetModal>

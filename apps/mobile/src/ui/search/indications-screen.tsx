@@ -75,12 +75,13 @@ const Results = memo(function Results({ index, indications, query, species }: Pr
   );
 });
 
-export function IndicationsScreen() {
+/** Apart from the screen, so that a key press does not draw the header again. */
+function Content() {
   const read = useIndications();
   const search = useIndicationSearch();
   const deferred = useDeferredValue(search);
   return (
-    <Screen title={tabNames.indications} kind="tab">
+    <>
       <View className="px-4 pb-1 pt-3">
         <SearchField
           label={messages.field}
@@ -91,6 +92,14 @@ export function IndicationsScreen() {
         />
       </View>
       {read.data ? <Results {...read.data} {...deferred} /> : <Unread query={read} />}
+    </>
+  );
+}
+
+export function IndicationsScreen() {
+  return (
+    <Screen title={tabNames.indications} kind="tab">
+      <Content />
     </Screen>
   );
 }

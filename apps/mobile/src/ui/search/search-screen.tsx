@@ -10,7 +10,6 @@ import { tabNames } from '@/messages/common';
 import { filterMessages, searchMessages as messages } from '@/messages/search';
 
 import { IconButton } from '../kit/button';
-
 import { SearchField } from '../kit/field';
 import { SlidersHorizontal } from '../kit/icons';
 import { Segments } from '../kit/segments';
@@ -54,6 +53,10 @@ function SearchBar({ onFilters }: { onFilters: () => void }) {
   );
 }
 
+const Modes = memo(function Modes({ mode }: { mode: SearchMode }) {
+  return <Segments label={messages.modesLabel} segments={MODES} selected={mode} onSelect={setMode} />;
+});
+
 const Results = memo(function Results({ search, result }: { search: Search; result: SearchResult }) {
   const { index } = useCatalogue();
   const { query, mode, filters } = search;
@@ -72,7 +75,7 @@ const Results = memo(function Results({ search, result }: { search: Search; resu
 
   const header = (
     <>
-      <Segments label={messages.modesLabel} segments={MODES} selected={mode} onSelect={setMode} />
+      <Modes mode={mode} />
       <View className="pt-1">
         <SpeciesRow table={index.species} chosen={filters.species} onChoose={chooseSpecies} />
       </View>
@@ -100,7 +103,8 @@ const Results = memo(function Results({ search, result }: { search: Search; resu
   );
 });
 
-export function SearchScreen() {
+/** Apart from the screen, so that a key press does not draw the header again. */
+function Content() {
   const { index } = useCatalogue();
   // The letter appears at once; the cards follow as fast as the phone can draw them.
   const typed = useSearch();
@@ -117,12 +121,20 @@ export function SearchScreen() {
   }
 
   return (
-    <Screen title={tabNames.search} kind="tab">
+    <>
       <SearchBar onFilters={openSheet} />
       <View aria-busy={search !== typed} className="flex-1">
         <Results search={search} result={result} />
       </View>
       {sheetOpen && <FilterSheet index={index} count={result.rows.length} onClosed={() => setSheetOpen(false)} />}
+    </>
+  );
+}
+
+export function SearchScreen() {
+  return (
+    <Screen title={tabNames.search} kind="tab">
+      <Content />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { create } from 'zustand';
 
 import { dismissFailure, useCatalogueState } from '@/data/catalogue/state';
+import { SERVED_AS_DEMONSTRATION } from '@/data/platform/demonstration';
 import { useStored } from '@/data/stored/store';
 import { downloadMessages } from '@/messages/catalogue';
 import { commonMessages, problemMessages } from '@/messages/common';
@@ -25,20 +26,27 @@ function Banner({ text, onClose }: { text: string; onClose: () => void }) {
   );
 }
 
+export function FictitiousMark() {
+  const fictitious = useCatalogueState(({ catalogue }) =>
+    catalogue ? catalogue.meta.fictitious : SERVED_AS_DEMONSTRATION,
+  );
+  const cramped = useCramped();
+  if (!fictitious) return null;
+  return (
+    <Text variant="tiny" colour="link" className="bg-link-tint px-4 py-0.5 text-center">
+      {cramped ? downloadMessages.fictitiousShort : recordWords.fictitious}
+    </Text>
+  );
+}
+
 /** What every screen says under its header, without blocking anything. */
 export function Banners() {
-  const fictitious = useCatalogueState(({ catalogue }) => catalogue?.meta.fictitious);
   const failure = useCatalogueState((state) => state.catalogue && state.failure);
   const unreadable = useStored((state) => state.unreadable);
   const told = useUnreadableTold();
-  const cramped = useCramped();
   return (
     <>
-      {fictitious && (
-        <Text variant="tiny" colour="link" className="bg-link-tint px-4 py-0.5 text-center">
-          {cramped ? downloadMessages.fictitiousShort : recordWords.fictitious}
-        </Text>
-      )}
+      <FictitiousMark />
       {failure && <Banner text={downloadMessages.updateFailed(failure)} onClose={dismissFailure} />}
       {unreadable > 0 && !told && (
         <Banner text={problemMessages.unreadable(unreadable)} onClose={() => useUnreadableTold.setState(true)} />

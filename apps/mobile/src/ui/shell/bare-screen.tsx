@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toaster } from '../kit/toast';
+import { FictitiousMark } from './banners';
 import { Page } from './screen';
 
 /** A screen outside the navigator: before it exists, or after it has failed. */
@@ -11,6 +12,7 @@ export function BareScreen({ footer, children }: PropsWithChildren<{ footer?: Re
   return (
     <View className="flex-1" style={{ paddingBottom: bottom }}>
       <View className="bg-bar" style={{ height: top }} />
+      <FictitiousMark />
       <View className="flex-1">
         <Page>{children}</Page>
         <Toaster />

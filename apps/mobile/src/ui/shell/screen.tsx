@@ -23,6 +23,8 @@ interface Props {
   title: string;
   kind: ScreenKind;
   actions?: ReactNode;
+  /** Where the way back is a step within the screen. */
+  onBack?: () => void;
   /** Pinned at the foot. */
   footer?: ReactNode;
 }
@@ -37,7 +39,7 @@ function TabActions() {
   );
 }
 
-function Header({ title, kind, actions }: Props) {
+function Header({ title, kind, actions, onBack = go.back }: Props) {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   // An iOS modal is a sheet that starts below the status bar.
@@ -46,7 +48,7 @@ function Header({ title, kind, actions }: Props) {
     <LinearGradient colors={[palette['bar-deep'], palette.bar]} style={{ paddingTop, backgroundColor: palette.bar }}>
       <View className={`min-h-12 flex-row items-center gap-1 py-0.5 pr-1 ${kind === 'detail' ? 'pl-1' : 'pl-4'}`}>
         {kind === 'detail' && (
-          <IconButton label={commonMessages.back} icon={ArrowLeft} colour="on-bar" onPress={go.back} />
+          <IconButton label={commonMessages.back} icon={ArrowLeft} colour="on-bar" onPress={onBack} />
         )}
         <Text role="heading" aria-level={1} variant="lead" colour="on-bar" className="min-w-0 flex-1">
           {title}

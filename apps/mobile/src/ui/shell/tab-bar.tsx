@@ -76,7 +76,7 @@ export function TabBar() {
             <Text variant="tiny" colour={colour}>
               {label}
             </Text>
-            {cramped && count > 0 && <Badge count={count} />}
+            {cramped && count > 0 && <Badge count={count} className="ml-1" />}
           </Pressable>
         );
       })}
