@@ -92,6 +92,21 @@ test('Notas lists what was typed and never saved, until it is saved or discarded
   await expect(button(app, /A medio escribir/)).toHaveText([/^MASTIDEMO(?!.*Borrador)/]);
 });
 
+test('each of two deletions in a row can be undone', async ({ app }) => {
+  for (const registration of ['99001 ESP', '99002 ESP']) await addFavourite(app, registration);
+  await openTab(app, 'Mis datos');
+  const bins = button(app, /^Eliminar: /);
+  for (const left of [1, 0]) {
+    await bins.first().click();
+    await expect(bins).toHaveCount(left);
+  }
+  for (const back of [1, 2]) {
+    await button(app, 'Deshacer').click();
+    await expect(bins).toHaveCount(back);
+  }
+  await expect(button(app, 'Deshacer')).toBeHidden();
+});
+
 test('a link to a segment that is off the screen brings it into view', async ({ app, demo }) => {
   await app.setViewportSize({ width: 320, height: 640 });
   await app.goto(`${demo.url}/mis-datos?ver=documentos`);

@@ -9,6 +9,7 @@ import { Text } from './text';
 interface Toast {
   text: string;
   action?: { label: string; onPress: () => void };
+  undoes?: boolean;
 }
 
 const PLAIN_MS = 4000;
@@ -17,17 +18,29 @@ const WITH_ACTION_MS = 10_000;
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 const hide = () => useToast.setState({ toast: null });
 
-export function showToast(text: string, action?: Toast['action']): void {
-  AccessibilityInfo.announceForAccessibility(text);
-  useToast.setState({ toast: { text, action } });
+function show(toast: Toast): void {
+  AccessibilityInfo.announceForAccessibility(toast.text);
+  useToast.setState({ toast });
 }
+
+export const showToast = (text: string, action?: Toast['action']): void => show({ text, action });
 
 /** Runs a write to the device, and tells the user if it fails. */
 export const saving = (write: Promise<unknown>): void => void write.catch(() => showToast(commonMessages.saveFailed));
 
+/** An offer that this one covers comes back after it, so that a double tap on a bin loses nothing. */
+function offerUndo(text: string, undo: () => Promise<unknown>): void {
+  const covered = useToast.getState().toast;
+  function onPress() {
+    saving(undo());
+    if (covered?.undoes) show(covered);
+  }
+  show({ text, action: { label: commonMessages.undo, onPress }, undoes: true });
+}
+
 /** Runs a removal, and offers to undo it. */
 export const withUndo = (text: string, removal: Promise<() => Promise<unknown>>): void =>
-  saving(removal.then((undo) => showToast(text, { label: commonMessages.undo, onPress: () => saving(undo()) })));
+  saving(removal.then((undo) => offerUndo(text, undo)));
 
 /** Floats at the foot of its parent. */
 export function Toaster() {
