@@ -28,6 +28,17 @@ test('the same figures under swapped routes differ', () => {
   expect(differing(by('2', '5'), by('5', '2'))).toEqual(['Bovino Leche']);
 });
 
+test('two values that nothing tells apart keep their warning, on their own side', () => {
+  const rows = compareWithdrawal(
+    record({ withdrawalPeriods: [milk('36', 'Horas'), milk('45', 'Días')] }),
+    record({ withdrawalPeriods: [milk('36', 'Horas')] }),
+  );
+  expect(rows.find(({ tissue }) => tissue === 'Leche').notes).toEqual([
+    ['Hay varios plazos. La ficha técnica dice cuál se aplica.'],
+    [],
+  ]);
+});
+
 test('a species that only one of them lists differs in its foods', () => {
   expect(differing({ targets: ['Bovino', 'Porcino'] }, {})).toEqual(['Porcino Carne']);
 });

@@ -10,6 +10,8 @@ export interface ComparedCell {
   tissue: string;
   /** Each medicine's values. It is `null` where the medicine says nothing of this animal, and empty where only of this tissue. */
   sides: (WithdrawalValueView[] | null)[];
+  /** Each medicine's warnings about those values, as its own record shows them. */
+  notes: string[][];
   differs: boolean;
 }
 
@@ -21,6 +23,10 @@ const valuesOf = (rows: WithdrawalRowView[], animal: string, tissue: string): Wi
       use: joined([label !== animal && label, value.use], ', ') || null,
     })),
   );
+
+const notesOf = (rows: WithdrawalRowView[], tissue: string): string[] => [
+  ...new Set(rows.flatMap(({ cells }) => cells.find((cell) => cell.label === tissue)?.note ?? [])),
+];
 
 function differ(sides: ComparedCell['sides']): boolean {
   const waits = sides.map((values) => (values ?? []).filter(({ state }) => state !== 'notApplicable'));
@@ -49,7 +55,7 @@ export function compareWithdrawal(left: RecordContent, right: RecordContent): Co
     const tissues = new Set(rows.flat().flatMap(({ cells }) => cells.map(({ label }) => label)));
     return [...tissues].map((tissue) => {
       const sides = rows.map((own) => (own.length > 0 ? valuesOf(own, name, tissue) : null));
-      return { species: name, tissue, sides, differs: differ(sides) };
+      return { species: name, tissue, sides, notes: rows.map((own) => notesOf(own, tissue)), differs: differ(sides) };
     });
   });
 }

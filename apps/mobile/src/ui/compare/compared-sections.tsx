@@ -23,7 +23,7 @@ import { Columns } from './columns';
 const absent = (text: string = recordWords.missing) => <Text colour="muted">{text}</Text>;
 const quoteCell = (quote: Quote | null) => (quote ? <QuoteView quote={quote} /> : absent());
 
-function WithdrawalRow({ species, tissue, sides, differs }: ComparedCell) {
+function WithdrawalRow({ species, tissue, sides, notes, differs }: ComparedCell) {
   return (
     <Card tone={differs ? 'caution' : null} className="">
       <Wrap className="justify-between gap-x-2 border-b border-divider px-2.5 py-2">
@@ -31,10 +31,21 @@ function WithdrawalRow({ species, tissue, sides, differs }: ComparedCell) {
         {differs && <Text variant="label">{messages.differs}</Text>}
       </Wrap>
       <Columns
-        cells={sides.map((values) =>
-          values?.length
-            ? values.map((value, i) => <WithdrawalValue key={i} value={value} />)
-            : absent(values ? undefined : messages.notListed),
+        cells={sides.map((values, side) =>
+          values?.length ? (
+            <>
+              {values.map((value, i) => (
+                <WithdrawalValue key={i} value={value} />
+              ))}
+              {notes[side]?.map((note) => (
+                <Text key={note} variant="smallStrong">
+                  {note}
+                </Text>
+              ))}
+            </>
+          ) : (
+            absent(values ? undefined : messages.notListed)
+          ),
         )}
       />
     </Card>
