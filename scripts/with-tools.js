@@ -37,6 +37,8 @@ const child = spawn(join(nodeFolder, 'node'), [join(root, entry), ...rest], {
   env: {
     ...process.env,
     PATH: [nodeFolder, join(modules, '.bin'), process.env.PATH].join(delimiter),
+    // Every worker thread and child process would otherwise compile the same modules again.
+    NODE_COMPILE_CACHE: join(modules, '.cache', 'node'),
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   },
