@@ -97,7 +97,7 @@ test('each of two deletions in a row can be undone', async ({ app }) => {
   await openTab(app, 'Mis datos');
   const bins = button(app, /^Eliminar: /);
   for (const left of [1, 0]) {
-    await bins.first().click();
+    await bins.first().tap();
     await expect(bins).toHaveCount(left);
   }
   for (const back of [1, 2]) {

@@ -11,7 +11,6 @@ interface Props {
   onPress: () => void;
   /** Screen readers offer it as an action with this label. */
   longPress?: { label: string; hint: string; run: () => void };
-  label?: string;
   children: ReactNode;
 }
 
@@ -26,14 +25,13 @@ export function TouchArea(props: Props) {
     latest.current = props;
   });
 
-  const { label, longPress } = props;
+  const { longPress } = props;
   const [action, hint] = [longPress?.label, longPress?.hint];
   const button = useMemo(() => {
     const hold = () => latest.current.longPress?.run();
     return (
       <Pressable
         role="button"
-        aria-label={label}
         style={pressedStyle}
         onPress={() => latest.current.onPress()}
         onLongPress={action ? hold : undefined}
@@ -44,7 +42,7 @@ export function TouchArea(props: Props) {
         <Content />
       </Pressable>
     );
-  }, [label, action, hint]);
+  }, [action, hint]);
 
   return <ContentContext value={props.children}>{button}</ContentContext>;
 }

@@ -5,6 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { commonMessages } from '@/messages/common';
 
+import { IconButton } from '../kit/button';
 import { Card } from '../kit/card';
 import { Icon } from '../kit/icon';
 import { Trash } from '../kit/icons';
@@ -47,11 +48,7 @@ export function EntryRow({ title, detail, tone, onOpen, onDelete, children }: Pr
               </View>
             </TouchArea>
           </View>
-          <TouchArea label={commonMessages.deleteItem(title)} onPress={onDelete}>
-            <View className="h-11 w-11 items-center justify-center">
-              <Icon icon={Trash} />
-            </View>
-          </TouchArea>
+          <IconButton label={commonMessages.deleteItem(title)} icon={Trash} onPress={onDelete} />
         </Card>
       </Swipeable>
     </View>
