@@ -20,8 +20,11 @@ async function run(command: string, cwd = ROOT): Promise<void> {
   if (status !== 0) throw new Error(`Failed: ${command}`);
 }
 
+/** Fails only once every job has ended, so that none is left running. */
+const finish = (jobs: Promise<void>[]) => Promise.allSettled(jobs).then(() => Promise.all(jobs));
+
 /** For commands that use one core each. */
-const together = (commands: string[]) => Promise.all(commands.map((command) => run(command)));
+const together = (commands: string[]) => finish(commands.map((command) => run(command)));
 
 async function checkExports(): Promise<void> {
   // Hermes ships no compiler for Linux on Arm.
@@ -57,4 +60,4 @@ async function check(name: string): Promise<void> {
 const STAGES = [['lint', 'types', 'unit'], ['phones'], ['browser'], ['exports']];
 
 const asked = process.argv.slice(2);
-for (const stage of asked.length > 0 ? asked.map((name) => [name]) : STAGES) await Promise.all(stage.map(check));
+for (const stage of asked.length > 0 ? asked.map((name) => [name]) : STAGES) await finish(stage.map(check));
