@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axeCore from 'axe-core';
 
 import { scaleText } from '../scripts/browser.ts';
 import { expect, settled, shown, test, tour } from './fixtures.ts';
@@ -104,14 +104,20 @@ test('a screen is measured only once it has come to rest, though a spinner turns
 });
 
 async function seriousFindings(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  // Loading axe takes longer than running it, so a page gets it once.
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeCore.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
+
+test('axe sees a fault that appears after its first look', async ({ page }) => {
+  await page.setContent('<html lang="es"><title>uno</title><p>Carne: 7 días</p></html>');
+  expect(await seriousFindings(page)).toEqual([]);
+  await page.addStyleTag({ content: 'p { color: #ccc }' });
+  expect(await seriousFindings(page)).toEqual(['color-contrast: <p>Carne: 7 días</p>']);
+});
 
 const SMALL = { width: 320, height: 640 };
 const USUAL = { width: 390, height: 844 };
