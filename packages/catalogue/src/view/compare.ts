@@ -15,17 +15,19 @@ export interface ComparedCell {
   differs: boolean;
 }
 
+const cellOf = ({ cells }: WithdrawalRowView, tissue: string) => cells.find(({ label }) => label === tissue);
+
 /** A medicine's values for one animal and tissue, each naming its category where that is not the animal itself. */
 const valuesOf = (rows: WithdrawalRowView[], animal: string, tissue: string): WithdrawalValueView[] =>
-  rows.flatMap(({ label, cells }) =>
-    (cells.find((cell) => cell.label === tissue)?.values ?? []).map((value) => ({
+  rows.flatMap((row) =>
+    (cellOf(row, tissue)?.values ?? []).map((value) => ({
       ...value,
-      use: joined([label !== animal && label, value.use], ', ') || null,
+      use: joined([row.label !== animal && row.label, value.use], ', ') || null,
     })),
   );
 
 const notesOf = (rows: WithdrawalRowView[], tissue: string): string[] => [
-  ...new Set(rows.flatMap(({ cells }) => cells.find((cell) => cell.label === tissue)?.note ?? [])),
+  ...new Set(rows.flatMap((row) => cellOf(row, tissue)?.note ?? [])),
 ];
 
 function differ(sides: ComparedCell['sides']): boolean {
