@@ -23,13 +23,8 @@ export default defineConfig([
             'A space outside a Text crashes on a phone, though not on the web. Inside one, put it in the string.',
         },
       ],
-      // TypeScript checks imports itself and knows the workspace's aliases, while these would parse every library.
+      // TypeScript checks imports itself, and knows the workspace's aliases.
       'import/no-unresolved': 'off',
-      'import/namespace': 'off',
-      'import/default': 'off',
-      'import/named': 'off',
-      'import/no-named-as-default': 'off',
-      'import/no-named-as-default-member': 'off',
     },
   },
   {
